@@ -1,0 +1,8 @@
+module.exports = (api) => {
+  api.cache(true);
+  return {
+    presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
+    // Keeps the Paper components that the app does not import out of the release bundles.
+    env: { production: { plugins: ['react-native-paper/babel'] } },
+  };
+};
