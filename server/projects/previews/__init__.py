@@ -1,0 +1,1 @@
+"""Identifies uploaded files and renders their previews. Nothing here imports Django."""
