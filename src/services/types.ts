@@ -41,7 +41,11 @@ export interface Socket {
   close(): void;
 }
 
-export type SocketFactory = (url: string, protocols: string[], listeners: SocketListeners) => Socket;
+export type SocketFactory = (
+  url: string,
+  protocols: string[],
+  listeners: SocketListeners,
+) => Socket;
 
 /** A device condition: "has a network connection" or "is in the foreground". */
 export interface BooleanSource {
@@ -87,7 +91,7 @@ export interface FileStore {
   listFiles(directoryPath: string): Promise<StoredFile[]>;
   /** Deletes a file or a directory tree; a missing path is not an error. */
   deletePath(path: string): Promise<void>;
-  /** Deletes the copies that pickers, photo resizing and the share sheet leave in the cache directory. */
+  /** Deletes picker results, shared copies and partial transfers, even those still in use. */
   deleteTemporaryFiles(): Promise<void>;
 }
 
@@ -110,11 +114,16 @@ export interface UploadRequest extends TransferRequest {
 
 export type DownloadRequest = TransferRequest;
 
+export interface DownloadResult {
+  status: number;
+  sizeBytes: number;
+}
+
 /** Both methods resolve on any HTTP status, and reject when no complete response arrives. */
 export interface FileTransfer {
   uploadFile(request: UploadRequest): Promise<Response>;
   /** `path` exists afterwards only when `status` is 200 and the file is complete. */
-  downloadFile(request: DownloadRequest): Promise<{ status: number; sizeBytes: number }>;
+  downloadFile(request: DownloadRequest): Promise<DownloadResult>;
 }
 
 export interface PickedFile {
@@ -128,9 +137,7 @@ export interface PickedFile {
 }
 
 export type PickResult =
-  | { status: 'picked'; files: PickedFile[] }
-  | { status: 'canceled' }
-  | { status: 'denied' };
+  { status: 'picked'; files: PickedFile[] } | { status: 'canceled' } | { status: 'denied' };
 
 export interface MediaPicker {
   /** `maxSidePixels` bounds the long side; a smaller photo is not enlarged. */
@@ -155,7 +162,10 @@ export interface SystemLinks {
   onIncomingUrl(listener: (url: string) => void): Unsubscribe;
 }
 
-/** The page area only; the screen draws the header and the loading and error states. */
+/**
+ * The page area only; the screen draws the header and the loading and error states.
+ * Remount it to retry after `onError`.
+ */
 export interface InAppBrowserProps {
   url: string;
   /** Called before each top-level navigation; returning false cancels it. */
@@ -166,6 +176,11 @@ export interface InAppBrowserProps {
 
 export type DevicePlatform = 'ios' | 'android';
 
+export interface DeviceToken {
+  token: string;
+  platform: DevicePlatform;
+}
+
 export interface PushNotification {
   projectId: string;
   messageId: string;
@@ -175,8 +190,11 @@ export interface PushNotification {
 }
 
 export interface Notifications {
-  /** Asks for permission unless the user has answered before; null when it is not granted. */
-  requestDeviceToken(): Promise<{ token: string; platform: DevicePlatform } | null>;
+  /**
+   * Asks for permission while the system still allows a prompt; null when it is not granted.
+   * Rejects when the platform issues no token.
+   */
+  requestDeviceToken(): Promise<DeviceToken | null>;
   /** Calls `listener` once for each tapped system notification, the one that launched the app included. */
   onOpen(listener: (projectId: string) => void): Unsubscribe;
 }
@@ -187,10 +205,15 @@ export interface PushGateway {
   onReceive(listener: (notification: PushNotification) => void): Unsubscribe;
 }
 
+export interface PlatformCredential {
+  idToken: string;
+  displayName?: string;
+}
+
 export interface PlatformSignIn {
   provider: 'apple' | 'google';
   /** Null when the user cancels. Apple supplies `displayName` on the first sign-in only. */
-  requestCredential(): Promise<{ idToken: string; displayName?: string } | null>;
+  requestCredential(): Promise<PlatformCredential | null>;
 }
 
 export interface CrashReporter {

@@ -1,0 +1,45 @@
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
+
+import type { BooleanSource } from './types';
+
+export function createConnectivity(foreground: BooleanSource): BooleanSource {
+  const listeners = new Set<(isConnected: boolean) => void>();
+  let currentState: NetInfoState | undefined;
+
+  // The default reachability probe on iOS polls a Google URL.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.addEventListener((state) => {
+    const previousState = currentState;
+    currentState = state;
+    if (hasNetworkChanged(previousState, state)) {
+      listeners.forEach((listener) => listener(isConnected(state)));
+    }
+  });
+  // iOS does not deliver the network changes that happen while the app is suspended.
+  foreground.subscribe((isForeground) => {
+    if (isForeground) {
+      void NetInfo.refresh();
+    }
+  });
+
+  return {
+    getValue: () => isConnected(currentState),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+/** An unknown state counts as connected, so that it never blocks a request. */
+function isConnected(state: NetInfoState | undefined): boolean {
+  return state?.isConnected ?? true;
+}
+
+/** NetInfo also reports changes of signal strength, which must not restart the sync. */
+function hasNetworkChanged(previousState: NetInfoState | undefined, state: NetInfoState): boolean {
+  if (previousState?.isConnected && state.isConnected) {
+    return previousState.type !== state.type;
+  }
+  return isConnected(previousState) !== isConnected(state);
+}
