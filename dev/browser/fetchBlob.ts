@@ -1,0 +1,5 @@
+/** Reads an object URL, which also works offline. */
+export async function fetchBlob(uri: string): Promise<Blob> {
+  const response = await fetch(uri);
+  return response.blob();
+}
