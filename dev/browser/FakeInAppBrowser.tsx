@@ -18,7 +18,7 @@ export function FakeInAppBrowser({
   const handleProbeFailure = useEffectEvent(onError);
   useEffect(() => {
     const controller = new AbortController();
-    fetch(url, { method: 'HEAD', mode: 'no-cors', signal: controller.signal }).then(
+    fetch(url, { mode: 'no-cors', signal: controller.signal }).then(
       () => setReachableUrl(url),
       () => {
         if (!controller.signal.aborted) {
