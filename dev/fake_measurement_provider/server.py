@@ -53,7 +53,7 @@ class RequestHandler(BaseHTTPRequestHandler):
             with suppress(ConnectionError):
                 self._write_response(response)
 
-    do_GET = do_POST = do_PUT = do_PATCH = do_DELETE = answer_request  # noqa: N815
+    do_GET = do_POST = do_PUT = do_PATCH = do_DELETE = answer_request
 
     def log_request(self, code: int | str = "-", size: int | str = "-") -> None:
         """Log errors only, because the terminal is shared with Expo."""

@@ -1,0 +1,1 @@
+"""The demo: a flooring contractor's jobs, loaded through the server's services."""

@@ -1,0 +1,1 @@
+"""The plans, order and spreadsheet that the demo users post."""

@@ -1,0 +1,1 @@
+"""What was said and posted in each project."""

@@ -1,0 +1,1 @@
+"""Site photos, rendered from seeded noise. Lengths are in feet."""
