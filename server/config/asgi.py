@@ -1,0 +1,24 @@
+from channels.routing import ProtocolTypeRouter, URLRouter
+from channels.security.websocket import WebsocketDenier
+from django.core.asgi import get_asgi_application
+from django.urls import path, re_path
+
+# Django must be set up before the imports below load any model.
+django_application = get_asgi_application()
+
+from core.middleware import BodyLimitMiddleware, NoStoreMiddleware  # noqa: E402
+from projects.consumers import EventConsumer  # noqa: E402
+
+UPLOAD_PATH_PATTERN = r"/api/v1/projects/[^/]+/(documents|change-orders)"
+
+http_application = BodyLimitMiddleware(
+    NoStoreMiddleware(django_application), upload_path_pattern=UPLOAD_PATH_PATTERN
+)
+# Django's type stubs do not know that Channels also routes ASGI applications with `path`.
+websocket_application = URLRouter(
+    [
+        path("ws", EventConsumer.as_asgi()),  # type: ignore[arg-type, list-item]
+        re_path("", WebsocketDenier.as_asgi()),  # type: ignore[arg-type, list-item]
+    ]
+)
+application = ProtocolTypeRouter({"http": http_application, "websocket": websocket_application})
