@@ -104,6 +104,8 @@ class Conversation:
         set_project_status(
             project_id=self._project.id, user=self._owner, status=ProjectStatus.ARCHIVED
         )
+        members = [membership.user for membership in self._project.memberships.all()]
+        self.mark_read(self._project.messages.latest("sequence"), *members)
 
     def _add_member(self, user: User, role: Role) -> None:
         invite, _ = create_invite(
