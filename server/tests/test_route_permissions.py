@@ -12,6 +12,7 @@ from tests.support.factories import PASSWORD, MembershipFactory
 from tests.support.files import build_image
 from tests.support.requests import (
     create_invite,
+    get_invite_token,
     post_change_order,
     send_message,
     set_avatar,
@@ -121,7 +122,7 @@ def call_route(route, project, owner_api, member_api, provider):
     method, path_template = route.split()
     colleague = MembershipFactory.create(project=project).user
     invite = get_json(create_invite(owner_api, project))
-    body = {**BODY, "token": invite["url"].rpartition("/")[-1]}
+    body = {**BODY, "token": get_invite_token(invite)}
     ids = {"projectId": project.id, "userId": colleague.id, "inviteId": invite["id"]}
     if "{messageId}" in route:
         ids["messageId"] = get_json(send_message(member_api, project))["id"]

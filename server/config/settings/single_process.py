@@ -10,7 +10,7 @@ DATABASES = {"default": read_database(default="postgres:///chalkline")}
 DEFAULT_FROM_EMAIL = "Chalkline <no-reply@example.com>"
 
 CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
-CELERY_BROKER_URL = "memory://"
+CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 
 MEASUREMENT_ENCRYPTION_KEYS = [urlsafe_b64encode(b"insecure-development-key".ljust(32)).decode()]

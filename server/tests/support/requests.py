@@ -4,8 +4,13 @@ from uuid import uuid4
 
 from django.core.files.uploadedfile import SimpleUploadedFile
 
-from tests.support.api import get_json
+from tests.support.api import ApiClient, get_json
+from tests.support.factories import PASSWORD
 from tests.support.files import build_image, build_pdf
+
+
+def sign_in(email, password=PASSWORD, **options):
+    return ApiClient().post("/auth/sign-in", {"email": email, "password": password}, **options)
 
 
 def send_message(api, project, body="Tile arrives Tuesday", **fields):
@@ -48,6 +53,10 @@ def create_invite(api, project, **fields):
     return api.post(f"/projects/{project.id}/invites", {"role": "client", **fields})
 
 
+def get_invite_token(invite):
+    return invite["url"].rpartition("/")[-1]
+
+
 def set_avatar(api, content=None):
     file = SimpleUploadedFile("upload", content or build_image())
     return api.put("/me/avatar", {"file": file}, format="multipart")
@@ -67,6 +76,14 @@ def list_messages(api, project):
 
 def list_documents(api, project, **query):
     return get_json(api.get(f"/projects/{project.id}/documents", query))["results"]
+
+
+def list_all_results(api, path, **query):
+    """Follow `nextCursor` to the last page."""
+    page = get_json(api.get(path, query))
+    if page["nextCursor"] is None:
+        return page["results"]
+    return page["results"] + list_all_results(api, path, **query | {"cursor": page["nextCursor"]})
 
 
 def get_members_by_name(api, project):

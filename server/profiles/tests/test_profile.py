@@ -1,0 +1,36 @@
+from tests.support.api import get_field_errors, get_json
+from tests.support.requests import get_members_by_name
+
+
+def test_other_members_see_a_changed_name_and_company(project, owner_api, client_api):
+    owner_api.patch("/me", {"displayName": "Alex R.", "companyName": "Rivera Flooring"})
+
+    assert get_members_by_name(client_api, project)["Alex R."]["companyName"] == "Rivera Flooring"
+
+
+def test_name_change_is_published_to_fellow_members(owner_api, client_user, non_member, events):
+    owner_api.patch("/me", {"displayName": "Alex R."})
+
+    assert events.list_types(client_user) == ["project.updated"]
+    assert events.list_types(non_member) == []
+
+
+def test_toggle_changes_no_other_field(owner_api):
+    before = get_json(owner_api.patch("/me", {"companyName": "Rivera Flooring"}))
+
+    owner_api.patch("/me", {"notifyPlanUpdates": False})
+
+    assert get_json(owner_api.get("/me")) == {**before, "notifyPlanUpdates": False}
+
+
+def test_email_cannot_be_changed(owner_api):
+    assert (
+        get_json(owner_api.patch("/me", {"email": "new@example.com"}))["email"]
+        == "alex@example.com"
+    )
+
+
+def test_name_must_not_be_blank(owner_api):
+    assert get_field_errors(owner_api.patch("/me", {"displayName": " "})) == {
+        "displayName": "blank"
+    }
