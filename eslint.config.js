@@ -1,3 +1,4 @@
+const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
@@ -33,6 +34,11 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { project: './tsconfig.json' } },
+    settings: {
+      // dev/ has its own package.json but no node_modules.
+      'import/external-module-folders': [path.join(__dirname, 'node_modules')],
+      'import/internal-regex': '^@(dev)?/',
+    },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/no-explicit-any': 'error',

@@ -1,0 +1,13 @@
+/** A typed event with any number of synchronous listeners, called in subscription order. */
+export class Emitter<Event> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  subscribe(listener: (event: Event) => void): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  emit(event: Event): void {
+    this.listeners.forEach((listener) => listener(event));
+  }
+}

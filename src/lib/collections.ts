@@ -1,0 +1,9 @@
+export function sumBy<T>(items: Iterable<T>, getValue: (item: T) => number): number {
+  return Array.from(items).reduce((total, item) => total + getValue(item), 0);
+}
+
+export function omitKey<T>(record: Record<string, T>, key: string): Record<string, T> {
+  const result = { ...record };
+  delete result[key];
+  return result;
+}

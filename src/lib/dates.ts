@@ -1,0 +1,72 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isThisYear } from 'date-fns/isThisYear';
+import { getCalendars } from 'expo-localization';
+
+const DAYS_PER_WEEK = 7;
+const RELATIVE_DAY_NAMES = ['Today', 'Yesterday'];
+
+function formatTimestamp(timestamp: string, options: Intl.DateTimeFormatOptions): string {
+  return new Intl.DateTimeFormat(undefined, options).format(new Date(timestamp));
+}
+
+/** A timestamp ahead of the device clock counts as today. */
+function getAgeInDays(timestamp: string): number {
+  return Math.max(0, differenceInCalendarDays(Date.now(), timestamp));
+}
+
+/** "9:38 AM", or "09:38" on a phone set to 24-hour time. */
+export function formatTime(timestamp: string): string {
+  const hourCycle = getCalendars()[0].uses24hourClock ? 'h23' : 'h12';
+  return formatTimestamp(timestamp, { hour: 'numeric', minute: '2-digit', hourCycle });
+}
+
+/** "Jan 6, 2027". */
+export function formatFullDate(timestamp: string): string {
+  return formatTimestamp(timestamp, { month: 'short', day: 'numeric', year: 'numeric' });
+}
+
+/** "Jan 6", with the year unless it is the current one. */
+export function formatDate(timestamp: string): string {
+  if (!isThisYear(timestamp)) return formatFullDate(timestamp);
+  return formatTimestamp(timestamp, { month: 'short', day: 'numeric' });
+}
+
+/** "Today", "Yesterday", a weekday within the last week, else the date. */
+export function formatDay(timestamp: string, weekday: 'long' | 'short' = 'long'): string {
+  const ageInDays = getAgeInDays(timestamp);
+  if (ageInDays >= DAYS_PER_WEEK) return formatDate(timestamp);
+  return RELATIVE_DAY_NAMES[ageInDays] ?? formatTimestamp(timestamp, { weekday });
+}
+
+/** The shortest form, for list rows: the time today, the day otherwise. */
+export function formatListTime(timestamp: string): string {
+  return getAgeInDays(timestamp) === 0 ? formatTime(timestamp) : formatDay(timestamp, 'short');
+}
+
+/** "Today, 9:12 AM". */
+export function formatDayAndTime(timestamp: string): string {
+  return `${formatDay(timestamp, 'short')}, ${formatTime(timestamp)}`;
+}
+
+/** "Jan 6, 2027, 9:12 AM", for records that must stay unambiguous. */
+export function formatFullDateAndTime(timestamp: string): string {
+  return `${formatFullDate(timestamp)}, ${formatTime(timestamp)}`;
+}
+
+/** "today", "yesterday" or the date, for use inside a sentence. */
+export function formatDateInSentence(timestamp: string): string {
+  return RELATIVE_DAY_NAMES[getAgeInDays(timestamp)]?.toLowerCase() ?? formatDate(timestamp);
+}
+
+/** The heading of a list section: "Today", "Yesterday", "This week" or the month. */
+export function formatPeriod(timestamp: string): string {
+  const ageInDays = getAgeInDays(timestamp);
+  if (ageInDays < DAYS_PER_WEEK) return RELATIVE_DAY_NAMES[ageInDays] ?? 'This week';
+  return formatTimestamp(timestamp, { month: 'long', year: 'numeric' });
+}
+
+/** "expires today", "expires tomorrow" or "expires in 6 days". */
+export function formatExpiry(timestamp: string): string {
+  const dayCount = Math.max(0, differenceInCalendarDays(timestamp, Date.now()));
+  return `expires ${['today', 'tomorrow'][dayCount] ?? `in ${dayCount} days`}`;
+}

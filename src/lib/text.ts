@@ -1,0 +1,76 @@
+/** Counts code points, as the server's limits do. `String.length` counts an emoji twice. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}
+
+export function formatBadgeCount(count: number): string {
+  return count > 99 ? '99+' : String(count);
+}
+
+/** Joins the parts that are present, as in "Marco · 9:20 AM · 1.2 MB". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** "Dana", "Dana and Sam", "Dana, Sam and Lee". */
+export function joinNames(names: string[]): string {
+  return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+/** `{ photo: 2, file: 1, plan: 0 }` becomes "2 photos and 1 file". */
+export function joinCounts(countsByNoun: Record<string, number>): string {
+  const nonzeroCounts = Object.entries(countsByNoun).filter(([, count]) => count > 0);
+  return joinNames(nonzeroCounts.map(([noun, count]) => formatCount(count, noun)));
+}
+
+export function splitWords(text: string): string[] {
+  return text.split(/\s+/).filter(Boolean);
+}
+
+export function getFirstName(name: string): string {
+  return splitWords(name)[0] ?? name;
+}
+
+export function getInitials(name: string): string {
+  const initials = splitWords(name).flatMap((word) => word.match(/[\p{L}\p{N}]/u) ?? []);
+  return initials.slice(0, 2).join('').toUpperCase() || (Array.from(name.trim())[0] ?? '');
+}
+
+/** Replaces the typographic quotes and dashes that phone keyboards insert. Keeps the length. */
+export function toPlainPunctuation(text: string): string {
+  return text.replace(/[“”″]/g, '"').replace(/[‘’′]/g, "'").replace(/[–—]/g, '-');
+}
+
+/** Mirrors the server's `normalize_name`, so that the form can predict the version offline. */
+export function isSamePlanName(a: string, b: string): boolean {
+  const [keyA, keyB] = [a, b].map((name) =>
+    splitWords(toPlainPunctuation(name.normalize('NFKC')).toUpperCase())
+      .join(' ')
+      .replace(/(?<!\d) | (?!\d)/g, ''),
+  );
+  return keyA === keyB;
+}
+
+export function formatFileSize(sizeBytes: number): string {
+  const kilobytes = Math.ceil(sizeBytes / 1024);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  return `${(kilobytes / 1024).toLocaleString(undefined, { maximumFractionDigits: 1 })} MB`;
+}
+
+const FILE_NAME_HEAD_LENGTH = 26;
+const FILE_NAME_TAIL_LENGTH = 12;
+
+/** Shortens a long name in the middle, so that its extension stays visible. */
+export function shortenFileName(fileName: string): string {
+  const characters = Array.from(fileName);
+  if (characters.length <= FILE_NAME_HEAD_LENGTH + FILE_NAME_TAIL_LENGTH + 1) return fileName;
+  return [
+    ...characters.slice(0, FILE_NAME_HEAD_LENGTH),
+    '…',
+    ...characters.slice(-FILE_NAME_TAIL_LENGTH),
+  ].join('');
+}
