@@ -1,0 +1,114 @@
+import { createStore } from 'zustand/vanilla';
+
+import { type ApiClient, createApiClient } from '@/api/client';
+import { TokenManager } from '@/api/TokenManager';
+import type { AuthResult, User } from '@/api/types';
+import type { SyncServices } from '@/sync/context';
+
+import { createSession, type Session } from './createSession';
+import { DeviceStorage, type InviteCredential } from './DeviceStorage';
+
+export interface AuthState {
+  session: Session | null;
+  /** Whether the server, not the user, ended the last session. */
+  hasSessionExpired: boolean;
+  /** An invite to accept as soon as someone is signed in. */
+  pendingInvite: InviteCredential | null;
+  /** A project whose chat is to open as soon as someone is signed in. */
+  requestedProjectId: string | null;
+}
+
+/** Starts, restores and ends the one session of the app. */
+export class SessionManager {
+  readonly publicApi: ApiClient;
+  readonly store = createStore<AuthState>(() => ({
+    session: null,
+    hasSessionExpired: false,
+    pendingInvite: null,
+    requestedProjectId: null,
+  }));
+
+  private readonly deviceStorage: DeviceStorage;
+
+  constructor(private readonly services: SyncServices) {
+    this.publicApi = createApiClient(services);
+    this.deviceStorage = new DeviceStorage(services);
+  }
+
+  /** Restores the state of the last launch. It awaits no request. */
+  async restoreSession(): Promise<void> {
+    const [user, pendingInvite] = await Promise.all([
+      this.deviceStorage.readValue('activeUser'),
+      this.deviceStorage.readValue('pendingInvite'),
+    ]);
+    this.store.setState({ pendingInvite });
+    if (user) await this.startSession(user);
+  }
+
+  async signIn({ user, accessToken, refreshToken }: AuthResult): Promise<void> {
+    await this.deviceStorage.saveCredentials(user, refreshToken);
+    await this.startSession(user, accessToken);
+  }
+
+  /** Erases everything of the user from the device. It does not wait for the server. */
+  async signOut(): Promise<void> {
+    const { session } = this.store.getState();
+    if (!session) return;
+    const refreshToken = await this.deviceStorage.readRefreshToken();
+    await this.stopSession(session);
+    await this.deviceStorage.eraseUserData();
+    await this.setPendingInvite(null);
+    this.store.setState({ session: null });
+    this.revokeDeviceSession(refreshToken).catch(session.handleBackgroundError);
+  }
+
+  async setPendingInvite(pendingInvite: InviteCredential | null): Promise<void> {
+    this.store.setState({ pendingInvite });
+    await this.deviceStorage.writeValue('pendingInvite', pendingInvite);
+  }
+
+  setRequestedProjectId(requestedProjectId: string | null): void {
+    this.store.setState({ requestedProjectId });
+  }
+
+  private async startSession(user: User, accessToken?: string): Promise<void> {
+    const tokenManager = new TokenManager({
+      publicApi: this.publicApi,
+      accessToken,
+      readRefreshToken: () => this.deviceStorage.readRefreshToken(),
+    });
+    const session = await createSession({ services: this.services, user, tokenManager });
+    tokenManager.refreshTokenRejected.subscribe(() => {
+      this.expireSession(session).catch(session.handleBackgroundError);
+    });
+    session.stores.user.subscribe((updatedUser) => {
+      if (session.signal.aborted) return;
+      this.deviceStorage.writeValue('activeUser', updatedUser).catch(session.handleBackgroundError);
+    });
+    session.sync.startSync();
+    this.store.setState({ session, hasSessionExpired: false });
+  }
+
+  private async stopSession(session: Session): Promise<void> {
+    session.dispose();
+    this.services.pushGateway?.unregister().catch(session.handleBackgroundError);
+    await this.deviceStorage.eraseCredentials();
+  }
+
+  private async expireSession(session: Session): Promise<void> {
+    if (session.signal.aborted) return;
+    await this.stopSession(session);
+    await this.deviceStorage.eraseCache(session.userId);
+    this.store.setState({ session: null, hasSessionExpired: true });
+  }
+
+  /** Uses its own client, because the session's requests are already aborted. */
+  private async revokeDeviceSession(refreshToken: string | null): Promise<void> {
+    const tokenManager = new TokenManager({
+      publicApi: this.publicApi,
+      readRefreshToken: async () => refreshToken,
+    });
+    const { signal } = new AbortController();
+    await createApiClient(this.services, { tokenManager, signal }).POST('/api/v1/auth/sign-out');
+  }
+}

@@ -1,0 +1,18 @@
+import type { RecordStore } from '@/store/recordStore';
+
+import type { SyncContext } from '../context';
+import type { StorageSection } from './UserStorage';
+
+/** Restores `store` from `section`, then writes each change to it. */
+export async function persistRecordStore<Value>(
+  { storage, handleBackgroundError }: SyncContext,
+  store: RecordStore<Value>,
+  section: StorageSection,
+): Promise<void> {
+  for (const [key, json] of await storage.readSection(section)) {
+    store.setEntry(key, JSON.parse(json));
+  }
+  store.subscribeToEntries((key, value) => {
+    storage.writeEntry(section, key, JSON.stringify(value)).catch(handleBackgroundError);
+  });
+}
