@@ -5,6 +5,7 @@ import { registerApp } from '@/registerApp';
 import { getAppSettings } from '@/services/appSettings';
 import { createServices } from '@/services/createServices';
 
+import { applyPreviewStyles } from './browser/applyPreviewStyles';
 import type { ChalklineDev, PushControls } from './browser/ChalklineDev';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { FakePushGateway } from './fakes/FakePushGateway';
@@ -26,6 +27,7 @@ const pushControls: PushControls = {
 };
 
 if (Platform.OS === 'web') {
+  applyPreviewStyles();
   void createBrowserServices(phoneServices).then(({ services, controls }) => {
     const chalklineDev: ChalklineDev = { ...pushControls, ...controls };
     Object.assign(globalThis, { chalklineDev });

@@ -91,7 +91,12 @@ export const TEXT_VARIANTS = {
   amount: { fontSize: 40, lineHeight: 48, fontFamily: FONT_FAMILIES.bold, letterSpacing: -1 },
   display: { fontSize: 30, lineHeight: 36, fontFamily: FONT_FAMILIES.bold, letterSpacing: -0.7 },
   title: { fontSize: 22, lineHeight: 28, fontFamily: FONT_FAMILIES.bold, letterSpacing: -0.4 },
-  heading: { fontSize: 16, lineHeight: 22, fontFamily: FONT_FAMILIES.semibold, letterSpacing: -0.1 },
+  heading: {
+    fontSize: 16,
+    lineHeight: 22,
+    fontFamily: FONT_FAMILIES.semibold,
+    letterSpacing: -0.1,
+  },
   body: { fontSize: 16, lineHeight: 22, fontFamily: FONT_FAMILIES.regular, letterSpacing: -0.1 },
   secondary: { fontSize: 14, lineHeight: 20, fontFamily: FONT_FAMILIES.regular },
   label: { fontSize: 13, lineHeight: 18, fontFamily: FONT_FAMILIES.semibold },
@@ -103,4 +108,10 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 export const SHADOWS = {
   raised: '0 1px 3px rgba(15, 23, 42, 0.16)',
   floating: '0 8px 20px rgba(15, 23, 42, 0.22)',
+} as const;
+
+/** The floor in the Welcome artwork. */
+export const OAK_COLORS = {
+  planks: ['#C8975B', '#D3A86F', '#BE8A4E', '#CDA068', '#D9B27D'],
+  joint: '#9A6B35',
 } as const;

@@ -1,0 +1,90 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Dialog, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAction } from '@/hooks/useAction';
+import { useTheme } from '@/theme/ThemeProvider';
+
+import { Button } from './Button';
+import { ErrorNotice } from './ErrorNotice';
+import { Text } from './Text';
+
+const MARGIN = 20;
+
+interface ConfirmDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
+  /** The dialog closes when this succeeds, and stays open with the reason when it fails. */
+  onConfirm: () => Promise<unknown> | void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Open for as long as it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  isConfirmDisabled,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmDialogProps): ReactNode {
+  const { colors } = useTheme();
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const confirmation = useAction(
+    async () => {
+      setErrorMessage(undefined);
+      await onConfirm();
+      onClose();
+    },
+    { showError: setErrorMessage },
+  );
+
+  return (
+    <Portal>
+      <Dialog
+        visible
+        onDismiss={onClose}
+        style={{
+          backgroundColor: colors.surface,
+          borderRadius: 24,
+          marginHorizontal: MARGIN,
+          marginTop: 0,
+          marginBottom: keyboardHeight,
+          maxHeight: height - top - bottom - keyboardHeight - MARGIN,
+        }}
+      >
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5">
+          <Text role="heading" variant="title">
+            {title}
+          </Text>
+          <Text color="textSecondary">{message}</Text>
+          {children}
+          <ErrorNotice message={errorMessage} />
+        </ScrollView>
+        <View className="gap-2 p-5">
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isBusy={confirmation.isPending}
+            isDisabled={isConfirmDisabled}
+            onPress={confirmation.run}
+          />
+          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}

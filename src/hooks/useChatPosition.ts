@@ -1,0 +1,88 @@
+import { useEffect, useState } from 'react';
+
+import { hasRowsAround, type UnreadRange } from '@/store/chatRows';
+import { selectActivity } from '@/store/projectActivity';
+import type { Timeline } from '@/store/timeline';
+import { showToast } from '@/store/toastStore';
+
+import { useEntry } from './useEntry';
+import { useProjectId } from './useProject';
+import { useSession } from './useSession';
+
+export type ScrollTarget = { type: 'message' | 'firstUnread'; sequence: number } | { type: 'end' };
+
+export interface ChatPosition {
+  /** The jump timeline while one is open, else the project's timeline. */
+  timeline: Timeline | undefined;
+  unreadRange: UnreadRange | null;
+  /** Where the list must scroll once its rows include that place. The list then clears it. */
+  scrollTarget: ScrollTarget | null;
+  setScrollTarget: (target: ScrollTarget | null) => void;
+}
+
+function getInitialTarget(
+  anchorSequence: number | undefined,
+  unreadRange: UnreadRange | null,
+): ScrollTarget | null {
+  if (anchorSequence !== undefined) return { type: 'message', sequence: anchorSequence };
+  return unreadRange && { type: 'firstUnread', sequence: unreadRange.readSequence + 1 };
+}
+
+/** Decides which part of the conversation the chat shows, and loads it when it is not cached. */
+export function useChatPosition(anchorSequence: number | undefined): ChatPosition {
+  const projectId = useProjectId();
+  const { stores, sync, handleBackgroundError } = useSession();
+  const latestTimeline = useEntry(stores.timelines, projectId);
+  const jumpTimeline = useEntry(stores.jumpTimelines, projectId);
+
+  const [unreadRange] = useState(() => {
+    const project = stores.projects.getEntry(projectId);
+    const activity = project && selectActivity(stores, project);
+    return activity?.unreadCount ? activity : null;
+  });
+  const [scrollTarget, setScrollTarget] = useState(() =>
+    getInitialTarget(anchorSequence, unreadRange),
+  );
+
+  const timeline = jumpTimeline ?? latestTimeline;
+  const isTargetMissing =
+    scrollTarget?.type === 'end'
+      ? !!jumpTimeline
+      : !!scrollTarget && !hasRowsAround(timeline, scrollTarget.sequence);
+
+  useEffect(() => {
+    if (!scrollTarget || !isTargetMissing) return;
+    if (
+      scrollTarget.type === 'end' ||
+      hasRowsAround(stores.timelines.getEntry(projectId), scrollTarget.sequence)
+    ) {
+      sync.timelines.closeJumpTimeline(projectId);
+      return;
+    }
+    const controller = new AbortController();
+    sync.timelines
+      .openJumpTimeline(projectId, scrollTarget.sequence, controller.signal)
+      .catch((error) => {
+        handleBackgroundError(error);
+        if (controller.signal.aborted) return;
+        setScrollTarget(null);
+        showToast('Older messages need a connection.');
+      });
+    return () => controller.abort();
+  }, [scrollTarget, isTargetMissing, projectId, stores, sync, handleBackgroundError]);
+
+  // The user's own post comes into view, from whichever screen it was made.
+  useEffect(
+    () =>
+      stores.outboxes.subscribe((outboxes, previousOutboxes) => {
+        const hasGrown =
+          (outboxes[projectId]?.length ?? 0) > (previousOutboxes[projectId]?.length ?? 0);
+        if (hasGrown) setScrollTarget({ type: 'end' });
+      }),
+    [projectId, stores],
+  );
+
+  useEffect(() => () => sync.timelines.closeJumpTimeline(projectId), [projectId, sync]);
+
+  return { timeline, unreadRange, scrollTarget, setScrollTarget };
+}

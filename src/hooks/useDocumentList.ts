@@ -1,0 +1,50 @@
+import {
+  type InfiniteData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { buildDocumentsQuery, type DocumentFilter } from '@/api/queries';
+import type { DocumentListItem } from '@/api/types';
+import { matchesQuery } from '@/lib/search';
+
+import { usePlans } from './usePlans';
+import { useProjectId } from './useProject';
+import { useSession } from './useSession';
+
+type DocumentPages = InfiniteData<{ results: DocumentListItem[] }>;
+
+export interface DocumentList {
+  /** Undefined while there is nothing to show, neither fetched nor cached. */
+  items: DocumentListItem[] | undefined;
+  query: UseInfiniteQueryResult<DocumentPages>;
+}
+
+function flattenPages(data: DocumentPages | undefined): DocumentListItem[] | undefined {
+  return data?.pages.flatMap((page) => page.results);
+}
+
+function matchesFilter(
+  { type, body, document, measurementLink }: DocumentListItem,
+  filter: DocumentFilter,
+): boolean {
+  const text = [body, document?.fileName, document?.planName, measurementLink?.name].join(' ');
+  return (!filter.type || type === filter.type) && matchesQuery(text, filter.query ?? '');
+}
+
+/** Until the server answers, and offline, `filter` is applied to the lists that are on the device. */
+export function useDocumentList(filter: DocumentFilter): DocumentList {
+  const projectId = useProjectId();
+  const { api, queryClient } = useSession();
+  const query = useInfiniteQuery(buildDocumentsQuery(api, projectId, filter));
+  const plans = usePlans() ?? [];
+  if (query.data) return { items: flattenPages(query.data), query };
+
+  const cachedItems = flattenPages(
+    queryClient.getQueryData(buildDocumentsQuery(api, projectId, {}).queryKey),
+  );
+  const matchingItems = [...(cachedItems ?? []).filter(({ type }) => type !== 'plan'), ...plans]
+    .filter((item) => matchesFilter(item, filter))
+    .sort((a, b) => b.messageSequence - a.messageSequence);
+  return { items: matchingItems.length > 0 ? matchingItems : undefined, query };
+}
