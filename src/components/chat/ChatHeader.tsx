@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { InitialsTile } from '@/components/ui/InitialsTile';
+import { Text } from '@/components/ui/Text';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useEntry } from '@/hooks/useEntry';
+import { useMembers } from '@/hooks/useMembers';
+import { useProject, useProjectId } from '@/hooks/useProject';
+import { useSession } from '@/hooks/useSession';
+import { formatCount, getFirstName, joinDetails, joinNames } from '@/lib/text';
+
+function ChatSubtitle(): ReactNode {
+  const { data: members = [] } = useMembers();
+  const typingUserIds = useEntry(useSession().stores.typingUserIds, useProjectId());
+  const typingNames = members
+    .filter(({ userId }) => typingUserIds?.includes(userId))
+    .map(({ displayName }) => getFirstName(displayName));
+
+  if (typingNames.length > 0) {
+    return (
+      <Text variant="caption" weight="semibold" color="link" numberOfLines={1}>
+        {`${joinNames(typingNames)} ${typingNames.length === 1 ? 'is' : 'are'} typing…`}
+      </Text>
+    );
+  }
+  const clientCount = members.filter(({ role }) => role === 'client').length;
+  const teamCount = members.length - clientCount;
+  return (
+    <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      {joinDetails(
+        teamCount > 0 && `${teamCount} team`,
+        clientCount > 0 && formatCount(clientCount, 'client'),
+      ) || 'Project details'}
+    </Text>
+  );
+}
+
+export function ChatHeader(): ReactNode {
+  const navigation = useAppNavigation();
+  const { top } = useSafeAreaInsets();
+  const { id: projectId, name } = useProject();
+  return (
+    <View
+      className="flex-row items-center border-b border-border bg-surface pb-2 pr-1.5"
+      style={{ paddingTop: top + 8 }}
+    >
+      <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+      <Pressable
+        role="button"
+        aria-label={`${name}, project details`}
+        onPress={() => navigation.navigate('ProjectDetails', { projectId })}
+        className="min-h-touch flex-1 flex-row items-center gap-2.5 active:opacity-60"
+      >
+        <InitialsTile id={projectId} name={name} size={40} shape="square" />
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={1}>
+            {name}
+          </Text>
+          <ChatSubtitle />
+        </View>
+      </Pressable>
+      <IconButton
+        icon="folder-open-outline"
+        label="Documents"
+        onPress={() => navigation.navigate('ProjectDetails', { projectId, tab: 'documents' })}
+      />
+    </View>
+  );
+}

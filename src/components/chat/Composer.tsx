@@ -1,0 +1,100 @@
+import { type ReactNode, type RefObject, useState } from 'react';
+import { type TextInput as NativeTextInput, useWindowDimensions, View } from 'react-native';
+
+import { useFilePicker } from '@/components/documents/useFilePicker';
+import { IconButton } from '@/components/ui/IconButton';
+import { TextInput } from '@/components/ui/TextInput';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { MAX_MESSAGE_LENGTH, useComposer } from '@/hooks/useComposer';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useProjectId } from '@/hooks/useProject';
+import { TEXT_VARIANTS } from '@/theme/tokens';
+
+import { AttachMenu } from './AttachMenu';
+import { ComposerHint } from './ComposerHint';
+import { QuickReplies } from './QuickReplies';
+import { UnsentQuote } from './Quote';
+
+const MAX_LINE_COUNT = 6;
+const INPUT_VERTICAL_PADDING = 11;
+const MAX_PHOTO_COUNT = 10;
+
+export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | null> }): ReactNode {
+  const navigation = useAppNavigation();
+  const projectId = useProjectId();
+  const { canPostAsTeam } = usePermissions();
+  const { fontScale } = useWindowDimensions();
+  const { text, characterCount, replyToId, setText, cancelReply, sendText } = useComposer();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isFocused, setIsFocused] = useState(false);
+  // The chips outlast the focus briefly, so that a tap that takes the focus still lands on one.
+  const wasFocused = useDebouncedValue(isFocused);
+  const picker = useFilePicker({
+    maxPhotoCount: MAX_PHOTO_COUNT,
+    onPick: (files, kind) => navigation.navigate('AttachmentPreview', { projectId, kind, files }),
+  });
+
+  return (
+    <View className="gap-2 px-4 py-2">
+      {canPostAsTeam && (isFocused || wasFocused) && text === '' && (
+        <QuickReplies onSend={sendText} />
+      )}
+      {replyToId && (
+        <View className="-mr-2 flex-row items-center gap-1">
+          <View className="flex-1">
+            <UnsentQuote messageId={replyToId} />
+          </View>
+          <IconButton icon="close" label="Cancel reply" variant="muted" onPress={cancelReply} />
+        </View>
+      )}
+      <View className="-mx-1.5 flex-row items-end gap-2">
+        <IconButton icon="add" label="Attach" variant="tonal" onPress={() => setIsMenuOpen(true)} />
+        <TextInput
+          ref={inputRef}
+          aria-label="Message"
+          placeholder="Message"
+          multiline
+          value={text}
+          onChangeText={setText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className="min-h-touch min-w-0 flex-1 rounded-[22px] bg-surfaceMuted px-4"
+          style={{
+            paddingVertical: INPUT_VERTICAL_PADDING,
+            maxHeight:
+              TEXT_VARIANTS.body.lineHeight * fontScale * MAX_LINE_COUNT +
+              2 * INPUT_VERTICAL_PADDING,
+          }}
+        />
+        {characterCount > 0 ? (
+          <IconButton
+            key="send"
+            icon="arrow-up"
+            label="Send"
+            variant="filled"
+            isDisabled={characterCount > MAX_MESSAGE_LENGTH}
+            onPress={() => sendText(text)}
+          />
+        ) : (
+          <IconButton
+            key="camera"
+            icon="camera-outline"
+            label="Take photo"
+            variant="muted"
+            isBusy={picker.isBusy}
+            onPress={picker.actions.camera.onPress}
+          />
+        )}
+      </View>
+      <ComposerHint characterCount={characterCount} />
+      {isMenuOpen && (
+        <AttachMenu
+          pickerActions={Object.values(picker.actions)}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+      {picker.permissionNotice}
+    </View>
+  );
+}
