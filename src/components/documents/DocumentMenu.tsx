@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import type { DocumentListItem } from '@/api/types';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { useAction } from '@/hooks/useAction';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePermissions } from '@/hooks/usePermissions';
+import { usePostToChat } from '@/hooks/usePostToChat';
+import { useProjectId } from '@/hooks/useProject';
+
+import { getItemTitle } from './getItemTitle';
+
+export function DocumentMenu({
+  item,
+  onClose,
+}: {
+  item: DocumentListItem;
+  onClose: () => void;
+}): ReactNode {
+  const navigation = useAppNavigation();
+  const projectId = useProjectId();
+  const { canPost, canPostAsTeam } = usePermissions();
+  const postToChat = usePostToChat();
+  const { type, document, measurementLink, messageSequence } = item;
+  const canPostAgain =
+    type === 'photo' || type === 'file' ? canPost : canPostAsTeam && !measurementLink?.isDeleted;
+
+  const reposting = useAction(async () => {
+    if (document) await postToChat({ type: 'repost', document });
+    if (measurementLink) {
+      const { externalProjectId: id, name, modifiedAt } = measurementLink;
+      await postToChat({
+        type: 'measurement',
+        body: '',
+        measurementProject: { id, name, modifiedAt },
+      });
+    }
+  });
+
+  return (
+    <ActionSheet
+      title={getItemTitle(item)}
+      actions={[
+        {
+          icon: 'chatbubble-outline',
+          label: 'Show in chat',
+          onPress: () => navigation.popTo('Chat', { projectId, anchorSequence: messageSequence }),
+        },
+        canPostAgain && { icon: 'repeat', label: 'Post again', onPress: reposting.run },
+      ]}
+      onClose={onClose}
+    />
+  );
+}

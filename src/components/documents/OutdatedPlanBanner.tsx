@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import type { Document } from '@/api/types';
+import { Banner } from '@/components/ui/Banner';
+import { useLoadedMessage } from '@/hooks/useLoadedMessage';
+import { isOutdated, usePlans } from '@/hooks/usePlans';
+
+interface OutdatedPlanBannerProps {
+  document: Document;
+  onOpenLatest: (latestDocument: Document) => void;
+}
+
+/** Renders nothing unless `document` is an outdated plan. */
+export function OutdatedPlanBanner({ document, onOpenLatest }: OutdatedPlanBannerProps): ReactNode {
+  const holdsLatest = (post: { document: Document | null }): boolean =>
+    post.document?.id === document.latestDocumentId;
+  const latestMessage = useLoadedMessage(holdsLatest);
+  const latestDocument = (usePlans()?.find(holdsLatest) ?? latestMessage)?.document;
+  if (!isOutdated(document)) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="warning"
+      text="This version is outdated."
+      action={
+        latestDocument
+          ? {
+              label: `Open v${latestDocument.version}`,
+              onPress: () => onOpenLatest(latestDocument),
+            }
+          : undefined
+      }
+    />
+  );
+}

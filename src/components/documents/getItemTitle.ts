@@ -1,0 +1,7 @@
+import type { DocumentListItem } from '@/api/types';
+import { shortenFileName } from '@/lib/text';
+
+export function getItemTitle({ type, body, document, measurementLink }: DocumentListItem): string {
+  if (type === 'photo') return body || 'Photo';
+  return measurementLink?.name ?? document?.planName ?? shortenFileName(document?.fileName ?? '');
+}
