@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { buildChangeOrdersQuery } from '@/api/queries';
+import { Notice } from '@/components/ui/Notice';
+import { useSession } from '@/hooks/useSession';
+import { joinCounts } from '@/lib/text';
+
+/** Says how many pending and approved orders meet `outcome`. Renders nothing when there are none. */
+export function AffectedChangeOrders({
+  projectId,
+  outcome,
+}: {
+  projectId: string;
+  outcome: string;
+}): ReactNode {
+  const changeOrders =
+    useQuery(buildChangeOrdersQuery(useSession().api, projectId)).data?.results ?? [];
+  const counts = joinCounts({
+    'pending change order': changeOrders.filter(({ state }) => state === 'pending').length,
+    'approved change order': changeOrders.filter(({ state }) => state === 'approved').length,
+  });
+  if (counts === '') return null;
+  return <Notice tone="warning" icon="receipt">{`${counts} ${outcome}.`}</Notice>;
+}

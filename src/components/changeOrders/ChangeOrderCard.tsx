@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ChangeOrder } from '@/api/types';
+import { Bubble, useCardWidth } from '@/components/chat/Bubble';
+import { BubbleButton } from '@/components/chat/BubbleButton';
+import { MessageMeta } from '@/components/chat/MessageMeta';
+import { SenderName } from '@/components/chat/SenderName';
+import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
+import { UploadProgress } from '@/components/documents/UploadProgress';
+import { Icon } from '@/components/ui/Icon';
+import { Pill } from '@/components/ui/Pill';
+import { Text } from '@/components/ui/Text';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePermissions } from '@/hooks/usePermissions';
+import { formatDayAndTime } from '@/lib/dates';
+import { formatSignedAmount } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+
+import { describeDecision, STATE_PILLS } from './changeOrderStates';
+import { DecisionButtons } from './DecisionButtons';
+
+interface ChangeOrderCardProps {
+  terms: Pick<ChangeOrder, 'title' | 'description' | 'amount' | 'currency'>;
+  /** Absent until the server has given the order its number. */
+  changeOrder?: ChangeOrder;
+  uploadPath?: string;
+}
+
+export function ChangeOrderCard({
+  terms,
+  changeOrder,
+  uploadPath,
+}: ChangeOrderCardProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { canDecideChangeOrders } = usePermissions();
+  return (
+    <Bubble width={useCardWidth()}>
+      <SenderName className="-mb-2 px-3 pt-2" />
+      <BubbleButton
+        onPress={
+          changeOrder &&
+          (() =>
+            navigation.navigate('ChangeOrder', {
+              projectId: changeOrder.projectId,
+              changeOrderId: changeOrder.id,
+            }))
+        }
+        className="gap-1 px-3 py-2.5"
+      >
+        <View className="min-h-6 flex-row items-center gap-1.5">
+          <Icon name="receipt-outline" size={16} />
+          <Text variant="label" color="textSecondary" className="flex-1">
+            {changeOrder ? `CO #${changeOrder.number}` : 'Change order'}
+          </Text>
+          {changeOrder && <Pill {...STATE_PILLS[changeOrder.state]} />}
+        </View>
+        <View className="flex-row items-start gap-2">
+          <View className="flex-1 gap-0.5">
+            <Text variant="heading">{terms.title}</Text>
+            {terms.description !== '' && (
+              <Text variant="secondary" color="textSecondary" numberOfLines={4}>
+                {terms.description}
+              </Text>
+            )}
+          </View>
+          {changeOrder?.document && <DocumentThumbnail document={changeOrder.document} />}
+        </View>
+        <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+          <Text variant="title" className="shrink grow">
+            {formatSignedAmount(terms.amount, terms.currency)}
+          </Text>
+          <MessageMeta />
+        </View>
+      </BubbleButton>
+      {canDecideChangeOrders && changeOrder?.state === 'pending' && (
+        <View className="px-3 pb-3">
+          {/* The key closes an open dialog when the list recycles this card for another order. */}
+          <DecisionButtons key={changeOrder.id} changeOrder={changeOrder} size="compact" />
+        </View>
+      )}
+      {changeOrder?.decidedAt && (
+        <View className="border-t border-border px-3 py-2">
+          <Text variant="caption" color="textSecondary" numberOfLines={3}>
+            {joinDetails(
+              describeDecision(changeOrder),
+              formatDayAndTime(changeOrder.decidedAt),
+              changeOrder.reason && `“${changeOrder.reason}”`,
+            )}
+          </Text>
+        </View>
+      )}
+      <UploadProgress path={uploadPath} />
+    </Bubble>
+  );
+}
