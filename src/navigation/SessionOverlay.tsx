@@ -1,0 +1,57 @@
+import { CommonActions, type NavigationState } from '@react-navigation/native';
+import { type ReactNode, useCallback, useEffect } from 'react';
+
+import { NotificationBanner } from '@/components/account/NotificationBanner';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { usePushRegistration } from '@/hooks/usePushRegistration';
+import { useSession } from '@/hooks/useSession';
+import { useAuthState, useSessionManager } from '@/hooks/useSessionManager';
+import { showToast } from '@/store/toastStore';
+
+import { getRouteProjectId } from './getRouteProjectId';
+
+/** Navigates in response to events from outside the screens, and shows the notification banner. */
+export function SessionOverlay({ routes }: Pick<NavigationState, 'routes'>): ReactNode {
+  const navigation = useAppNavigation();
+  const sessionManager = useSessionManager();
+  const { stores, sync } = useSession();
+  const { pendingInvite, requestedProjectId } = useAuthState();
+  usePushRegistration();
+
+  const openChat = useCallback(
+    async (projectId: string) => {
+      if (!stores.projects.getEntry(projectId)) await sync.fullSync.runSync();
+      if (stores.projects.getEntry(projectId))
+        navigation.navigate('Chat', { projectId }, { pop: true });
+      else showToast("This project isn't available.");
+    },
+    [navigation, stores, sync],
+  );
+
+  useEffect(() => {
+    if (!requestedProjectId) return;
+    sessionManager.setRequestedProjectId(null);
+    void openChat(requestedProjectId);
+  }, [openChat, requestedProjectId, sessionManager]);
+
+  useEffect(() => {
+    if (pendingInvite) navigation.navigate('AcceptInvite');
+  }, [navigation, pendingInvite]);
+
+  useEffect(
+    () =>
+      sync.projects.projectRemoved.subscribe((projectId) => {
+        const otherRoutes = routes.filter((route) => getRouteProjectId(route) !== projectId);
+        if (otherRoutes.length === routes.length) return;
+        navigation.dispatch((state) =>
+          CommonActions.reset({ ...state, routes: otherRoutes, index: otherRoutes.length - 1 }),
+        );
+        showToast('This project was deleted, or you were removed from it.');
+      }),
+    [navigation, routes, sync],
+  );
+
+  return (
+    <NotificationBanner openProjectId={getRouteProjectId(routes.at(-1))} onOpenChat={openChat} />
+  );
+}
