@@ -50,8 +50,8 @@ def _inspect_image(file: BinaryIO) -> FileInfo:
             mime_type = "image/jpeg" if image.format == "MPO" else image.get_format_mimetype()
     except Image.DecompressionBombError:
         return FileInfo(is_image=True)
-    except (OSError, ValueError, SyntaxError, RuntimeError):
-        # Pillow's format plugins report a malformed header with any of these.
+    except Exception:
+        # Pillow's parsers raise arbitrary types on a malformed header, IndexError among them.
         return FileInfo()
     return FileInfo(mime_type=mime_type, is_image=True, width=width, height=height)
 

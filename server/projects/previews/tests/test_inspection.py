@@ -90,6 +90,13 @@ def test_other_content_is_neither_pdf_nor_image(content):
     assert inspect_file(BytesIO(content)) == FileInfo()
 
 
+def test_damaged_orientation_tag_raises_no_error():
+    short_tag, rational_tag = b"\x01\x12\x00\x03", b"\x01\x12\x00\x05"
+    content = encode_rotated_image("JPEG").replace(short_tag, rational_tag)
+
+    assert inspect_file(BytesIO(content)) == FileInfo()
+
+
 def test_leaves_file_readable_from_start():
     content = encode_image(build_image(), "JPEG")
     file = BytesIO(content)
