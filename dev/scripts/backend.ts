@@ -38,6 +38,7 @@ export function buildApiCommand({ bindHost, apiPort }: BackendAddresses): Comman
     'config.asgi:application',
     `--host=${bindHost}`,
     `--port=${apiPort}`,
+    '--lifespan=off',
     '--ws-max-size=4096',
     '--timeout-graceful-shutdown=2',
     '--log-level=warning',

@@ -1,13 +1,17 @@
 /** Exports the release bundles, and fails when one is too large or includes a module of dev/. */
-import { readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildExpoCommand, EXPO_ENVIRONMENT } from './expo';
 import { ROOT_DIRECTORY } from './paths';
 import { runOrExit } from './processes';
+import demoLogins from '../demo/logins.json';
+import measurementCredentials from '../fake_measurement_provider/credentials.json';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/phones');
 const MAX_BUNDLE_BYTES = 6 * 1024 * 1024;
+// Source maps omit JSON modules, so those of dev/ are recognized by their content.
+const DEV_PASSWORDS = [demoLogins.password, measurementCredentials.password];
 
 type ExportMetadata = { fileMetadata: Record<string, { bundle: string }> };
 type SourceMap = { sources: string[] };
@@ -17,15 +21,18 @@ function readOutputJson(relativePath: string): unknown {
 }
 
 function checkBundle(platform: string, bundlePath: string): void {
-  const { size } = statSync(path.join(OUTPUT_DIRECTORY, bundlePath));
+  const bundle = readFileSync(path.join(OUTPUT_DIRECTORY, bundlePath));
   const { sources } = readOutputJson(`${bundlePath}.map`) as SourceMap;
-  console.log(`${platform}: ${size} bytes, ${sources.length} modules`);
+  console.log(`${platform}: ${bundle.length} bytes, ${sources.length} modules`);
 
-  const devSources = sources.filter((source) => source.startsWith('/dev/'));
-  if (devSources.length > 0) {
-    throw new Error(`The ${platform} bundle includes ${devSources.join(', ')}`);
+  const devContents = [
+    ...sources.filter((source) => source.startsWith('/dev/')),
+    ...DEV_PASSWORDS.filter((password) => bundle.includes(password)),
+  ];
+  if (devContents.length > 0) {
+    throw new Error(`The ${platform} bundle includes content of dev/: ${devContents.join(', ')}`);
   }
-  if (size > MAX_BUNDLE_BYTES) {
+  if (bundle.length > MAX_BUNDLE_BYTES) {
     throw new Error(`The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
   }
 }
