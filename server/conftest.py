@@ -103,7 +103,14 @@ def stopped_worker(settings):
 
 
 @pytest.fixture
-async def open_socket(transactional_db):
+async def async_db(transactional_db):
+    """Database access for async tests, whose worker thread would keep its connection open."""
+    yield
+    await sync_to_async(connections.close_all)()
+
+
+@pytest.fixture
+async def open_socket(async_db):
     sockets = []
 
     async def open_socket(access_token):
@@ -114,7 +121,6 @@ async def open_socket(transactional_db):
     yield open_socket
     for socket in sockets:
         await socket.disconnect()
-    await sync_to_async(connections.close_all)()
 
 
 @pytest.fixture(scope="session")

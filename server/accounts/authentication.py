@@ -6,6 +6,7 @@ from rest_framework_simplejwt.tokens import Token
 from accounts.models import DeviceSession, User
 from core.access_tokens import decode_authorization_header
 from core.errors import TokenNotValid
+from core.middleware import VERIFIED_TOKEN_KEY
 
 SESSION_ID_CLAIM = "session_id"
 
@@ -29,7 +30,9 @@ class DeviceSessionAuthentication(BaseAuthentication):
         header = request.META.get("HTTP_AUTHORIZATION")
         if not header:
             return None
-        session = get_device_session(decode_authorization_header(header))
+        # A slow upload can outlast the token that was valid when it started.
+        verified_token = getattr(request, "scope", {}).get(VERIFIED_TOKEN_KEY)
+        session = get_device_session(verified_token or decode_authorization_header(header))
         return session.user, session
 
     def authenticate_header(self, request: Request) -> str:

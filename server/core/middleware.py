@@ -16,6 +16,9 @@ Receive = Callable[[], Awaitable[Mapping[str, Any]]]
 Send = Callable[[Mapping[str, Any]], Awaitable[None]]
 Application = Callable[..., Awaitable[None]]
 
+# The scope key of an upload's access token, which counts as of the arrival of the headers.
+VERIFIED_TOKEN_KEY = "verified_access_token"
+
 
 class NoStoreMiddleware:
     """Keeps API responses out of a phone's HTTP cache, which would outlast a sign-out."""
@@ -62,7 +65,8 @@ class BodyLimitMiddleware:
         try:
             check_size(int(headers.get(b"content-length", 0)))
             if is_upload:
-                decode_authorization_header(headers.get(b"authorization", ""))
+                token = decode_authorization_header(headers.get(b"authorization", ""))
+                scope = {**scope, VERIFIED_TOKEN_KEY: token}
             await self.application(scope, receive_within_limit, send)
         except (RequestTooLarge, TokenNotValid) as error:
             await _send_error(send, error)

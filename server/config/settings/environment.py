@@ -1,5 +1,6 @@
 """Readers that turn environment variables into settings."""
 
+import os
 import re
 from datetime import timedelta
 from typing import Any, NamedTuple
@@ -18,7 +19,8 @@ class Rate(NamedTuple):
 
 
 def read_required(name: str, *, default: str = "") -> str:
-    value: str = env.str(name, default="").strip() or default
+    # django-environ would read a secret that starts with "$" as the name of another variable.
+    value = os.environ.get(name, "").strip() or default
     if not value:
         raise ImproperlyConfigured(f"Set the {name} environment variable")
     return value

@@ -38,11 +38,19 @@ def upload_plan(api, project, content=None, **fields):
     return upload_file(api, project, content or build_pdf(), **defaults | fields)
 
 
+def download_document(api, document, resource="content", **options):
+    return api.get(f"/documents/{document['id']}/{resource}", **options)
+
+
 def post_change_order(api, project, attachment=None, **fields):
     defaults = {"title": "Extra underlayment", "amount": "240.00", "currency": "USD"}
     if attachment:
         defaults |= {"file": SimpleUploadedFile("upload", attachment), "fileName": "attachment"}
     return _send_post(api, project, "change-orders", defaults | fields)
+
+
+def open_picker(api, project, **query):
+    return api.get(f"/projects/{project.id}/measurement-projects", query)
 
 
 def share_measurement(api, project, **fields):

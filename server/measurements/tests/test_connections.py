@@ -1,0 +1,126 @@
+from unittest.mock import ANY
+from urllib.parse import parse_qsl, urlsplit
+
+import pytest
+
+from measurements.models import ExternalConnection
+from tests.support.api import get_error, get_field_errors, get_json
+from tests.support.clock import advance_clock
+from tests.support.requests import open_picker
+
+STATE_INVALID = {"state": "measurement_state_invalid"}
+
+
+def complete_authorization(api, redirect_parameters):
+    return api.put("/measurement/connection", redirect_parameters)
+
+
+def test_server_without_a_provider_reports_it(owner_api):
+    assert get_json(owner_api.get("/measurement/connection"))["isConfigured"] is False
+    assert get_error(owner_api.post("/measurement/authorization")) == (
+        424,
+        "measurement_not_configured",
+    )
+
+
+def test_authorization_url_uses_pkce_and_the_public_redirect_uri(owner_api, provider):
+    authorization = get_json(owner_api.post("/measurement/authorization"))
+
+    query = dict(parse_qsl(urlsplit(authorization["authorizationUrl"]).query))
+    assert query["code_challenge_method"] == "S256"
+    assert (
+        query["redirect_uri"]
+        == authorization["redirectUri"]
+        == "https://chalkline.test/measurement/callback"
+    )
+    assert not {"code_verifier", "client_secret"} & query.keys()
+
+
+def test_connecting_returns_the_status_and_no_token(owner_api, provider):
+    assert provider.connect_user(owner_api) == {
+        "isConfigured": True,
+        "isConnected": True,
+        "connectedAt": ANY,
+    }
+
+
+def test_state_works_once(owner_api, provider):
+    redirect_parameters = provider.authorize_user(owner_api)
+    complete_authorization(owner_api, redirect_parameters)
+
+    assert get_field_errors(complete_authorization(owner_api, redirect_parameters)) == STATE_INVALID
+
+
+def test_state_expires(owner_api, provider):
+    redirect_parameters = provider.authorize_user(owner_api)
+
+    with advance_clock(minutes=16):
+        assert (
+            get_field_errors(complete_authorization(owner_api, redirect_parameters))
+            == STATE_INVALID
+        )
+
+
+def test_state_works_only_for_its_user(owner_api, member_api, provider):
+    redirect_parameters = provider.authorize_user(owner_api)
+
+    assert (
+        get_field_errors(complete_authorization(member_api, redirect_parameters)) == STATE_INVALID
+    )
+    assert complete_authorization(owner_api, redirect_parameters).status_code == 200
+
+
+def test_wrong_code_is_rejected(owner_api, provider):
+    redirect_parameters = {**provider.authorize_user(owner_api), "code": "wrong"}
+
+    assert get_error(complete_authorization(owner_api, redirect_parameters)) == (
+        424,
+        "measurement_token_rejected",
+    )
+
+
+@pytest.mark.parametrize("mode", ["unreachable", "slow", "malformed"])
+def test_failing_token_endpoint_stores_no_connection(owner_api, provider, settings, mode):
+    redirect_parameters = provider.authorize_user(owner_api)
+    provider.set_mode(mode)
+    settings.MEASUREMENT_TIMEOUT_SECONDS = 0.3
+
+    assert get_error(complete_authorization(owner_api, redirect_parameters)) == (
+        424,
+        "measurement_unreachable",
+    )
+    assert not ExternalConnection.objects.exists()
+
+
+def test_reconnecting_recovers_from_revoked_tokens(project, owner_api, provider):
+    provider.connect_user(owner_api)
+    provider.send_command("POST", "revoke-tokens")
+
+    provider.connect_user(owner_api)
+
+    assert open_picker(owner_api, project).status_code == 200
+
+
+def test_disconnecting_revokes_the_tokens(project, owner_api, provider):
+    provider.connect_user(owner_api)
+    connection = ExternalConnection.objects.get()
+
+    owner_api.delete("/measurement/connection")
+
+    connection.save(force_insert=True)
+    assert get_error(open_picker(owner_api, project)) == (424, "measurement_token_rejected")
+
+
+def test_disconnecting_deletes_the_tokens_while_the_provider_is_down(owner_api, provider):
+    provider.connect_user(owner_api)
+    provider.set_mode("unreachable")
+
+    assert owner_api.delete("/measurement/connection").status_code == 204
+    assert not ExternalConnection.objects.exists()
+
+
+def test_callback_page_does_not_repeat_the_code(client):
+    page = client.get("/measurement/callback?code=secret-code&state=abc")
+
+    assert page.status_code == 200
+    assert "secret-code" not in page.text
