@@ -20,6 +20,8 @@ const sharedOptions = {
     '/node_modules/@react-native/babel-preset/',
   ],
   clearMocks: true,
+  // Noon in every time zone, so that no test crosses midnight.
+  fakeTimers: { enableGlobally: true, now: new Date(2025, 0, 15, 12).getTime() },
 };
 
 module.exports = {
