@@ -19,26 +19,36 @@ export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void
   });
 }
 
-/** Runs tasks one at a time in the order given. A rejected task does not affect the next. */
+/** Runs the tasks of each key one at a time, in order. A rejected task does not affect the next. */
 export class SerialQueue {
-  private tail: Promise<unknown> = Promise.resolve();
+  private readonly lastResults = new Map<string, Promise<unknown>>();
 
-  runTask<T>(task: () => Promise<T>): Promise<T> {
-    const result = this.tail.then(task, task);
-    this.tail = result;
+  runTask<T>(key: string, task: () => Promise<T>): Promise<T> {
+    const result = Promise.resolve(this.lastResults.get(key)).then(task, task);
+    this.lastResults.set(key, result);
     return result;
   }
 }
 
-/** Wraps `task` so that runs never overlap, and all calls made during a run share the next one. */
-export function coalesceCalls(task: () => Promise<void>): () => Promise<void> {
+/**
+ * Wraps `task` so that runs with equal arguments never overlap, and all such calls made during a
+ * run share the next one.
+ */
+export function coalesceCalls<Args extends string[]>(
+  task: (...args: Args) => Promise<void>,
+): (...args: Args) => Promise<void> {
   const queue = new SerialQueue();
-  let nextRun: Promise<void> | null = null;
-  return () =>
-    (nextRun ??= queue.runTask(() => {
-      nextRun = null;
-      return task();
-    }));
+  const nextRuns = new Map<string, Promise<void>>();
+  return (...args) => {
+    const key = args.join('/');
+    const startRun = (): Promise<void> => {
+      nextRuns.delete(key);
+      return task(...args);
+    };
+    const nextRun = nextRuns.get(key) ?? queue.runTask(key, startRun);
+    nextRuns.set(key, nextRun);
+    return nextRun;
+  };
 }
 
 /** Starts `task` for each of `items` in order, with at most `concurrency` running at once. */

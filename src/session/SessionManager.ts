@@ -37,12 +37,18 @@ export class SessionManager {
 
   /** Restores the state of the last launch. It awaits no request. */
   async restoreSession(): Promise<void> {
-    const [user, pendingInvite] = await Promise.all([
+    const [user, dataOwnerId, pendingInvite] = await Promise.all([
       this.deviceStorage.readValue('activeUser'),
+      this.deviceStorage.readValue('dataOwnerId'),
       this.deviceStorage.readValue('pendingInvite'),
     ]);
     this.store.setState({ pendingInvite });
-    if (user) await this.startSession(user);
+    if (user) {
+      await this.startSession(user);
+    } else if (!dataOwnerId) {
+      // Completes a sign-out that failed or was interrupted.
+      await this.deviceStorage.eraseUserData();
+    }
   }
 
   async signIn({ user, accessToken, refreshToken }: AuthResult): Promise<void> {
@@ -54,12 +60,14 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const { session } = this.store.getState();
     if (!session) return;
-    const refreshToken = await this.deviceStorage.readRefreshToken();
+    // A storage failure must not keep the user in a session that no longer syncs.
+    const { handleBackgroundError } = session;
+    const refreshToken = await this.deviceStorage.readRefreshToken().catch(handleBackgroundError);
     await this.stopSession(session);
-    await this.deviceStorage.eraseUserData();
-    await this.setPendingInvite(null);
+    await this.deviceStorage.eraseUserData().catch(handleBackgroundError);
+    await this.setPendingInvite(null).catch(handleBackgroundError);
     this.store.setState({ session: null });
-    this.revokeDeviceSession(refreshToken).catch(session.handleBackgroundError);
+    if (refreshToken) this.revokeDeviceSession(refreshToken).catch(handleBackgroundError);
   }
 
   async setPendingInvite(pendingInvite: InviteCredential | null): Promise<void> {
@@ -92,18 +100,18 @@ export class SessionManager {
   private async stopSession(session: Session): Promise<void> {
     session.dispose();
     this.services.pushGateway?.unregister().catch(session.handleBackgroundError);
-    await this.deviceStorage.eraseCredentials();
+    await this.deviceStorage.eraseCredentials().catch(session.handleBackgroundError);
   }
 
   private async expireSession(session: Session): Promise<void> {
     if (session.signal.aborted) return;
     await this.stopSession(session);
-    await this.deviceStorage.eraseCache(session.userId);
+    await this.deviceStorage.eraseCache(session.userId).catch(session.handleBackgroundError);
     this.store.setState({ session: null, hasSessionExpired: true });
   }
 
   /** Uses its own client, because the session's requests are already aborted. */
-  private async revokeDeviceSession(refreshToken: string | null): Promise<void> {
+  private async revokeDeviceSession(refreshToken: string): Promise<void> {
     const tokenManager = new TokenManager({
       publicApi: this.publicApi,
       readRefreshToken: async () => refreshToken,

@@ -44,7 +44,7 @@ export async function createSession(options: {
     tokenManager,
     stores: createStores(user),
     queryClient: createQueryClient(),
-    storage: new UserStorage(services.keyValueStorage, user.id, signal),
+    storage: new UserStorage(services, user.id, signal),
     signal,
     handleBackgroundError: (error) => {
       if (!(error instanceof RequestError)) services.crashReporter.reportError(error);

@@ -7,6 +7,7 @@ import {
   type ProjectTopic,
 } from '@/api/queries';
 import type { Message } from '@/api/types';
+import { coalesceCalls } from '@/lib/async';
 import { Emitter } from '@/lib/Emitter';
 
 import type { SyncContext } from './context';
@@ -50,16 +51,23 @@ export class ListSync {
   }
 
   async refreshTopics(projectId: string, topics: Iterable<ProjectTopic>): Promise<void> {
-    const { queryClient } = this.context;
     await Promise.all(
       Array.from(topics, async (topic) => {
+        // Stored at once, in case the app closes before the refresh starts.
         const queryKey = getTopicKey(projectId, topic);
-        // A response that is already in flight predates the change and would count as fresh.
-        await queryClient.cancelQueries({ queryKey });
-        await queryClient.invalidateQueries({ queryKey });
+        await this.context.queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+        await this.refreshTopic(projectId, topic);
       }),
     );
+  }
+
+  private readonly refreshTopic = coalesceCalls(async (projectId: string, topic: ProjectTopic) => {
+    const { queryClient } = this.context;
+    const queryKey = getTopicKey(projectId, topic);
+    // A response that is already in flight predates the change and would count as fresh.
+    await queryClient.cancelQueries({ queryKey });
+    await queryClient.invalidateQueries({ queryKey });
     await this.prefetchLists(projectId);
     this.listsRefreshed.emit();
-  }
+  });
 }

@@ -4,6 +4,7 @@ import { readData } from '@/api/client';
 import { hasStatus } from '@/api/errors';
 import { getProjectParams } from '@/api/queries';
 import type { Project } from '@/api/types';
+import { coalesceCalls } from '@/lib/async';
 import { Emitter } from '@/lib/Emitter';
 
 import type { SyncContext } from './context';
@@ -29,8 +30,10 @@ export class ProjectSync {
     const projectIds = new Set([
       ...projectsById.keys(),
       ...Object.keys(stores.projects.getState()),
-      // An outbox outlives the cached list when a session expires.
+      // These outlive the cached list when a session expires.
       ...Object.keys(stores.outboxes.getState()),
+      ...Object.keys(stores.drafts.getState()),
+      ...Object.keys(stores.pendingReadSequences.getState()),
     ]);
     for (const projectId of projectIds) {
       this.writeProject(projectId, projectsById.get(projectId), requestTime);
@@ -38,7 +41,7 @@ export class ProjectSync {
     stores.syncStatus.setState({ projectListState: 'loaded' });
   }
 
-  async refreshProject(projectId: string): Promise<void> {
+  readonly refreshProject = coalesceCalls(async (projectId: string) => {
     const requestTime = ++this.clock;
     try {
       const project = await readData(
@@ -50,7 +53,7 @@ export class ProjectSync {
       // A misrouted proxy answers 404 too, so only the list is trusted to remove a project.
       await this.refreshProjectList();
     }
-  }
+  });
 
   /** Stores the project that a write returned. */
   saveProject(project: Project): void {

@@ -56,14 +56,20 @@ export class ReadMarkerSync {
 
   private async sendMarker(projectId: string, lastReadSequence: number): Promise<void> {
     const { api, stores } = this.context;
+    const projectBeforeRequest = stores.projects.getEntry(projectId);
     const project = await readData(
       api.PATCH('/api/v1/projects/{projectId}/membership', {
         ...getProjectParams(projectId),
         body: { lastReadSequence },
       }),
     );
-    if (stores.pendingReadSequences.getEntry(projectId) !== lastReadSequence) return;
-    this.projectSync.saveProject(project);
-    stores.pendingReadSequences.setEntry(projectId, undefined);
+    // The response may predate a change, such as archiving, that arrived in the meantime.
+    const isResponseCurrent = stores.projects.getEntry(projectId) === projectBeforeRequest;
+    if (isResponseCurrent) this.projectSync.saveProject(project);
+    else await this.projectSync.refreshProject(projectId);
+
+    if (stores.pendingReadSequences.getEntry(projectId) === lastReadSequence) {
+      stores.pendingReadSequences.setEntry(projectId, undefined);
+    }
   }
 }

@@ -55,14 +55,13 @@ export class SyncEngine {
   /** Loads everything that the device holds for the user. It makes no request. */
   async restoreState(): Promise<void> {
     const { context } = this;
-    const [outboxEntries] = await Promise.all([
-      context.storage.readSection('outbox'),
+    await Promise.all([
+      this.outbox.restoreItems(),
       persistCache(context, this.cacheStorage),
       persistRecordStore(context, context.stores.drafts, 'drafts'),
       persistRecordStore(context, context.stores.pendingReadSequences, 'readMarkers'),
       this.fileCache.restoreIndex(),
     ]);
-    this.outbox.restoreItems(outboxEntries);
     // The app may have been killed between storing a sent message and removing its item.
     for (const [projectId, { messages }] of Object.entries(context.stores.timelines.getState())) {
       this.outbox.confirmItems({ projectId, messages });

@@ -1,6 +1,6 @@
 import { readData } from '@/api/client';
 import type { Message } from '@/api/types';
-import { SerialQueue } from '@/lib/async';
+import { coalesceCalls, SerialQueue } from '@/lib/async';
 import { Emitter } from '@/lib/Emitter';
 import type { RecordStore } from '@/store/recordStore';
 import {
@@ -34,7 +34,8 @@ export class TimelineSync {
   readonly timelineReset = new Emitter<string>();
 
   private readonly timelineStores: RecordStore<Timeline>[];
-  private readonly requestQueues = new Map<string, SerialQueue>();
+  // One page or `changes` request is in flight per project, and reads its parameters on start.
+  private readonly requestQueue = new SerialQueue();
   private readonly highestRevisions = new Map<string, number>();
 
   constructor(private readonly context: SyncContext) {
@@ -48,20 +49,22 @@ export class TimelineSync {
   }
 
   /** Loads the project's timeline if it is missing, and its changes if it is known to be behind. */
-  updateTimelines(projectId: string): Promise<void> {
-    const { projects, timelines } = this.context.stores;
-    return this.enqueueRequest(projectId, async () => {
+  readonly updateTimelines = coalesceCalls((projectId: string) =>
+    this.requestQueue.runTask(projectId, async () => {
+      const { projects, timelines } = this.context.stores;
       if (!projects.getEntry(projectId)) return;
       if (!timelines.getEntry(projectId)) await this.resetTimeline(projectId);
       if (this.isBehind(projectId)) await this.loadChanges(projectId);
-    });
-  }
+    }),
+  );
 
   /** Extends the jump timeline if one is open, and the project's timeline otherwise. */
-  async loadAdjacentPage(projectId: string, direction: PageDirection): Promise<void> {
+  loadAdjacentPage(projectId: string, direction: PageDirection): Promise<void> {
     const { timelines, jumpTimelines } = this.context.stores;
-    await this.enqueueRequest(projectId, async () => {
+    return this.requestQueue.runTask(projectId, async () => {
       const store = jumpTimelines.getEntry(projectId) ? jumpTimelines : timelines;
+      // The jump timeline closed while this request was queued.
+      if (store === timelines && direction === 'newer') return;
       const messages = store.getEntry(projectId)?.messages ?? [];
       const query =
         direction === 'older'
@@ -75,7 +78,7 @@ export class TimelineSync {
   }
 
   openJumpTimeline(projectId: string, anchorSequence: number, signal: AbortSignal): Promise<void> {
-    return this.enqueueRequest(projectId, () =>
+    return this.requestQueue.runTask(projectId, () =>
       this.loadPage(projectId, { anchorSequence }, (page) => {
         if (signal.aborted) return;
         this.context.stores.jumpTimelines.setEntry(projectId, { ...page, anchorSequence });
@@ -151,12 +154,5 @@ export class TimelineSync {
     const listedRevision = this.context.stores.projects.getEntry(projectId)?.revision ?? 0;
     const receivedRevision = this.highestRevisions.get(projectId) ?? 0;
     return this.getRevision(projectId) < Math.max(listedRevision, receivedRevision);
-  }
-
-  /** One page or `changes` request is in flight per project; `request` reads its state on start. */
-  private enqueueRequest(projectId: string, request: () => Promise<void>): Promise<void> {
-    const queue = this.requestQueues.get(projectId) ?? new SerialQueue();
-    this.requestQueues.set(projectId, queue);
-    return queue.runTask(request);
   }
 }

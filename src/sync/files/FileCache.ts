@@ -13,6 +13,7 @@ const PREFETCH_RESERVE_BYTES = 20 * 1024 * 1024;
 /** Downloaded documents and images, within a size limit. */
 export class FileCache {
   private readonly downloads = new Map<string, Promise<void>>();
+  private readonly downloadControllers = new Map<string, AbortController>();
   private readonly accessTimesMs = new Map<string, number>();
 
   constructor(private readonly context: SyncContext) {}
@@ -37,9 +38,14 @@ export class FileCache {
 
   /** Downloads the current plans one image at a time, until the cache is full. */
   readonly prefetchCurrentPlans = coalesceCalls(async () => {
-    for (const file of selectCurrentPlanFiles(this.context)) {
-      if (this.hasFile(file)) continue;
-      if (this.getTotalBytes() > MAX_FILE_CACHE_BYTES - PREFETCH_RESERVE_BYTES) return;
+    const requestedPaths = new Set<string>();
+    while (this.getTotalBytes() <= MAX_FILE_CACHE_BYTES - PREFETCH_RESERVE_BYTES) {
+      // Selected anew each time, since a plan can be replaced or removed during a long run.
+      const file = selectCurrentPlanFiles(this.context).find(
+        (candidate) => !this.hasFile(candidate) && !requestedPaths.has(candidate.path),
+      );
+      if (!file) return;
+      requestedPaths.add(file.path);
       try {
         await this.fetchFile(file);
       } catch (error) {
@@ -57,11 +63,15 @@ export class FileCache {
     await this.indexFile(file.path, source.sizeBytes);
   }
 
-  /** Deletes a cached file, or every cached file in a directory. */
+  /** Deletes a cached file or directory, and aborts the downloads that would recreate it. */
   async deletePath(deletedPath: string): Promise<void> {
     const { services, stores } = this.context;
+    const isDeleted = (path: string): boolean => `${path}/`.startsWith(`${deletedPath}/`);
+    for (const [path, controller] of this.downloadControllers) {
+      if (isDeleted(path)) controller.abort();
+    }
     for (const path of Object.keys(stores.cachedFiles.getState())) {
-      if (`${path}/`.startsWith(`${deletedPath}/`)) stores.cachedFiles.setEntry(path, undefined);
+      if (isDeleted(path)) stores.cachedFiles.setEntry(path, undefined);
     }
     await services.fileStore.deletePath(deletedPath);
   }
@@ -77,14 +87,18 @@ export class FileCache {
 
   private async downloadFile(file: RemoteFile): Promise<void> {
     const { fileClient, stores } = this.context;
+    const controller = new AbortController();
+    this.downloadControllers.set(file.path, controller);
     try {
       const sizeBytes = await fileClient.downloadFile({
         ...file,
+        signal: controller.signal,
         onProgress: (fraction) => stores.transferProgress.setEntry(file.path, fraction),
       });
       await this.indexFile(file.path, sizeBytes);
     } finally {
       this.downloads.delete(file.path);
+      this.downloadControllers.delete(file.path);
       stores.transferProgress.setEntry(file.path, undefined);
     }
   }

@@ -8,12 +8,16 @@ export interface RemoteFile {
   path: string;
 }
 
-export function getUserDirectory(userId: string): string {
+function getUserDirectory(userId: string): string {
   return `${USERS_DIRECTORY}/${userId}`;
 }
 
+export function getOutboxDirectory(userId: string): string {
+  return `${getUserDirectory(userId)}/outbox`;
+}
+
 export function getOutboxPath(userId: string, clientTempId: string): string {
-  return `${getUserDirectory(userId)}/outbox/${clientTempId}.bin`;
+  return `${getOutboxDirectory(userId)}/${clientTempId}.bin`;
 }
 
 export function getCacheDirectory(userId: string): string {

@@ -5,8 +5,7 @@ import type { OutboxAttachment, OutboxItem, Post } from '@/store/outboxItem';
 
 import type { SyncContext } from '../context';
 import type { FileCache } from '../files/FileCache';
-import { getContentFile, getOutboxPath } from '../files/filePaths';
-import type { StoredEntries } from '../persistence/UserStorage';
+import { getContentFile, getOutboxDirectory, getOutboxPath } from '../files/filePaths';
 import type { MessageBatch } from '../TimelineSync';
 
 /** The persistent queue of each project's unconfirmed posts. `OutboxSender` empties it. */
@@ -19,8 +18,16 @@ export class Outbox {
     private readonly fileCache: FileCache,
   ) {}
 
-  restoreItems(entries: StoredEntries): void {
-    for (const json of entries.values()) this.setItem(JSON.parse(json));
+  async restoreItems(): Promise<void> {
+    const { userId, services, storage } = this.context;
+    const items = (await storage.readSection<OutboxItem>('outbox')).map(({ value }) => value);
+    items.forEach((item) => this.setItem(item));
+
+    // An item and its file are written and removed in two steps, and the app may close in between.
+    const attachmentPaths = new Set(items.map((item) => item.attachment?.path));
+    for (const { path } of await services.fileStore.listFiles(getOutboxDirectory(userId))) {
+      if (!attachmentPaths.has(path)) await services.fileStore.deletePath(path);
+    }
   }
 
   getItems(projectId: string): OutboxItem[] {
@@ -33,22 +40,29 @@ export class Outbox {
 
   /** Resolves once the post and a copy of `file` are on disk; rejects, queueing nothing, otherwise. */
   enqueuePost(projectId: string, post: Post, file?: PickedFile): Promise<void> {
-    const { services, storage } = this.context;
-    return this.enqueueOperations.runTask(async () => {
+    const { userId, services, storage, signal } = this.context;
+    return this.enqueueOperations.runTask(projectId, async () => {
       const clientTempId = services.createUuid();
-      const item: OutboxItem = {
-        clientTempId,
-        projectId,
-        queueIndex: (this.getItems(projectId).at(-1)?.queueIndex ?? 0) + 1,
-        createdAt: new Date().toISOString(),
-        post,
-        attachment: file ? await this.importAttachment(clientTempId, file) : null,
-        state: 'sending',
-        attemptCount: 0,
-        failureCode: null,
-      };
-      await storage.writeEntry('outbox', clientTempId, JSON.stringify(item));
-      this.setItem(item);
+      const attachmentPath = getOutboxPath(userId, clientTempId);
+      try {
+        const item: OutboxItem = {
+          clientTempId,
+          projectId,
+          queueIndex: (this.getItems(projectId).at(-1)?.queueIndex ?? 0) + 1,
+          createdAt: new Date().toISOString(),
+          post,
+          attachment: file ? await this.importAttachment(file, attachmentPath) : null,
+          state: 'sending',
+          attemptCount: 0,
+          failureCode: null,
+        };
+        if (signal.aborted) throw new Error('session ended before the post was stored');
+        await storage.writeEntry('outbox', clientTempId, JSON.stringify(item));
+        this.setItem(item);
+      } catch (error) {
+        await services.fileStore.deletePath(attachmentPath);
+        throw error;
+      }
     });
   }
 
@@ -81,10 +95,9 @@ export class Outbox {
   }
 
   private async importAttachment(
-    clientTempId: string,
     { uri, ...metadata }: PickedFile,
+    path: string,
   ): Promise<OutboxAttachment> {
-    const path = getOutboxPath(this.context.userId, clientTempId);
     await this.context.services.fileStore.importFile(uri, path);
     return { ...metadata, path };
   }

@@ -74,6 +74,10 @@ export class OutboxSender {
     try {
       const transferOptions = { signal: uploadController.signal, onProgress: setProgress };
       this.timelineSync.receiveMessage(await sendOutboxItem(this.context, item, transferOptions));
+      // Without an error to count, the queue would repeat the request with no delay and no limit.
+      if (this.outbox.hasItem(item)) {
+        throw new Error(`response does not confirm clientTempId '${item.clientTempId}'`);
+      }
     } finally {
       unsubscribe();
       setProgress(undefined);

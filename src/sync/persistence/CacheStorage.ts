@@ -33,12 +33,12 @@ export class CacheStorage {
 
   async readEntries(): Promise<CacheEntry[]> {
     const storedEntries = await this.context.storage.readSection('cache');
-    return Array.from(storedEntries, ([key, json]) => {
+    return storedEntries.map(({ key, json, value }) => {
       const separatorIndex = key.indexOf('/');
       const projectId = key.slice(0, separatorIndex);
       const name = key.slice(separatorIndex + 1);
       this.setEntrySize(projectId, name, measureBytes(json));
-      return { projectId, name, value: JSON.parse(json) };
+      return { projectId, name, value };
     });
   }
 

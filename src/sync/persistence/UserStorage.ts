@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@/services/types';
+import type { Services } from '@/services/types';
 
 /** Starts every AsyncStorage key. A change to a stored shape needs a new version and a migration. */
 export const STORAGE_FORMAT_VERSION = 'v1';
@@ -7,8 +7,12 @@ export const USERS_KEY_PREFIX = `${STORAGE_FORMAT_VERSION}/users/`;
 /** `cache` can be fetched again; the other sections hold input that exists nowhere else. */
 export type StorageSection = 'outbox' | 'drafts' | 'readMarkers' | 'cache';
 
-/** JSON values by key within one section. */
-export type StoredEntries = Map<string, string>;
+export interface StoredEntry<Value> {
+  /** The key within the section. */
+  key: string;
+  json: string;
+  value: Value;
+}
 
 export function getUserKeyPrefix(userId: string, section?: StorageSection): string {
   return `${USERS_KEY_PREFIX}${userId}/${section ? `${section}/` : ''}`;
@@ -17,17 +21,28 @@ export function getUserKeyPrefix(userId: string, section?: StorageSection): stri
 /** One user's part of AsyncStorage. */
 export class UserStorage {
   constructor(
-    private readonly keyValueStorage: KeyValueStorage,
+    private readonly services: Pick<Services, 'keyValueStorage' | 'crashReporter'>,
     private readonly userId: string,
     private readonly sessionSignal: AbortSignal,
   ) {}
 
-  async readSection(section: StorageSection): Promise<StoredEntries> {
+  /** Reports and removes a corrupt entry, which would otherwise stop every launch. */
+  async readSection<Value>(section: StorageSection): Promise<StoredEntry<Value>[]> {
+    const { keyValueStorage, crashReporter } = this.services;
     const prefix = getUserKeyPrefix(this.userId, section);
-    const keys = (await this.keyValueStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-    const entries: StoredEntries = new Map();
-    for (const [key, json] of await this.keyValueStorage.multiGet(keys)) {
-      if (json !== null) entries.set(key.slice(prefix.length), json);
+    const storageKeys = (await keyValueStorage.getAllKeys()).filter((key) =>
+      key.startsWith(prefix),
+    );
+    const entries: StoredEntry<Value>[] = [];
+    for (const [storageKey, json] of await keyValueStorage.multiGet(storageKeys)) {
+      if (json === null) continue;
+      try {
+        entries.push({ key: storageKey.slice(prefix.length), json, value: JSON.parse(json) });
+      } catch {
+        // The parser's own error may quote message text.
+        crashReporter.reportError(new Error(`entry in section '${section}' is not valid JSON`));
+        await keyValueStorage.removeItem(storageKey);
+      }
     }
     return entries;
   }
@@ -37,7 +52,7 @@ export class UserStorage {
     // A response that arrives after sign-out must not put the user's data back.
     if (this.sessionSignal.aborted) return;
     const storageKey = getUserKeyPrefix(this.userId, section) + key;
-    if (json === undefined) await this.keyValueStorage.removeItem(storageKey);
-    else await this.keyValueStorage.setItem(storageKey, json);
+    if (json === undefined) await this.services.keyValueStorage.removeItem(storageKey);
+    else await this.services.keyValueStorage.setItem(storageKey, json);
   }
 }

@@ -9,8 +9,8 @@ export async function persistRecordStore<Value>(
   store: RecordStore<Value>,
   section: StorageSection,
 ): Promise<void> {
-  for (const [key, json] of await storage.readSection(section)) {
-    store.setEntry(key, JSON.parse(json));
+  for (const { key, value } of await storage.readSection<Value>(section)) {
+    store.setEntry(key, value);
   }
   store.subscribeToEntries((key, value) => {
     storage.writeEntry(section, key, JSON.stringify(value)).catch(handleBackgroundError);
