@@ -6,6 +6,8 @@ const SIGN_AND_CURRENCY_PATTERN =
   /^([-−+]?)(?:[A-Z]{3}|[A-Z]{0,2}\p{Sc})?([-−+]?)([\d.,]*\d[.,]?)(?:[A-Z]{3}|\p{Sc})?$/u;
 // Groups of two before the last group are the Indian convention.
 const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
+// Joining `240 50` would multiply the amount by 100.
+const SHORT_LAST_GROUP_PATTERN = /\d[\s'’]+\d{1,2}(?![\s'’]*\d)/;
 
 export type AmountProblem = 'notANumber' | 'tooManyDecimals' | 'tooLarge';
 export type ParsedAmount = { amount: string } | { problem: AmountProblem };
@@ -23,6 +25,7 @@ function splitNumber(
 
 /** Parses an amount as people type it into a decimal string, such as `-1240.50`. */
 export function parseAmount(input: string, decimalSeparator: string): ParsedAmount {
+  if (SHORT_LAST_GROUP_PATTERN.test(input)) return { problem: 'notANumber' };
   const compactInput = input
     .normalize('NFKC')
     .replace(/[\s'’]/g, '')
