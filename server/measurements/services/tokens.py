@@ -85,11 +85,15 @@ def _refresh_once(connection: ExternalConnection, deadline: float) -> None:
 @transaction.atomic
 def reencrypt_tokens() -> int:
     """Encrypt every stored token with the first key, and return the number of connections."""
-    connections = ExternalConnection.objects.select_for_update()
-    for connection in connections:
-        access_token = decrypt_token(connection.encrypted_access_token)
-        refresh_token = decrypt_token(connection.encrypted_refresh_token)
+    connection_count = 0
+    for connection in ExternalConnection.objects.select_for_update():
+        try:
+            access_token = decrypt_token(connection.encrypted_access_token)
+            refresh_token = decrypt_token(connection.encrypted_refresh_token)
+        except TokenRejected:
+            continue  # Its key is lost, so its user is asked to reconnect.
         connection.encrypted_access_token = encrypt_token(access_token)
         connection.encrypted_refresh_token = encrypt_token(refresh_token)
         connection.save()
-    return len(connections)
+        connection_count += 1
+    return connection_count

@@ -240,6 +240,7 @@ class Migration(migrations.Migration):
                 (
                     "change_order",
                     models.ForeignKey(
+                        db_index=False,
                         null=True,
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="messages",
@@ -249,6 +250,7 @@ class Migration(migrations.Migration):
                 (
                     "document",
                     models.ForeignKey(
+                        db_index=False,
                         null=True,
                         on_delete=django.db.models.deletion.RESTRICT,
                         related_name="messages",
@@ -258,6 +260,7 @@ class Migration(migrations.Migration):
                 (
                     "measurement_link",
                     models.ForeignKey(
+                        db_index=False,
                         null=True,
                         on_delete=django.db.models.deletion.CASCADE,
                         related_name="messages",
@@ -267,6 +270,7 @@ class Migration(migrations.Migration):
                 (
                     "reply_to",
                     models.ForeignKey(
+                        db_index=False,
                         null=True,
                         on_delete=django.db.models.deletion.DO_NOTHING,
                         related_name="replies",
@@ -433,6 +437,38 @@ class Migration(migrations.Migration):
                 ),
                 fields=["project", "sequence"],
                 name="message_attachment",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="message",
+            index=models.Index(
+                condition=models.Q(("reply_to__isnull", False)),
+                fields=["reply_to"],
+                name="message_reply_to",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="message",
+            index=models.Index(
+                condition=models.Q(("document__isnull", False)),
+                fields=["document"],
+                name="message_document",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="message",
+            index=models.Index(
+                condition=models.Q(("change_order__isnull", False)),
+                fields=["change_order"],
+                name="message_change_order",
+            ),
+        ),
+        migrations.AddIndex(
+            model_name="message",
+            index=models.Index(
+                condition=models.Q(("measurement_link__isnull", False)),
+                fields=["measurement_link"],
+                name="message_measurement_link",
             ),
         ),
         migrations.AddConstraint(

@@ -6,7 +6,7 @@ from django.db.models import Exists, F, OuterRef, QuerySet
 from django.shortcuts import get_object_or_404
 
 from accounts.models import User
-from projects.models import AttachmentType, Document, Message
+from projects.models import AttachmentType, Document, Message, Plan
 from projects.models.message import HAS_ATTACHMENT
 from projects.selectors.memberships import get_membership, select_project_ids
 from projects.selectors.messages import PAGE_SIZE, CursorPage, load_messages
@@ -33,6 +33,9 @@ def list_documents(
     messages = _select_items(project_id).exclude(document__in=outdated_versions)
     if attachment_type == AttachmentType.MEASUREMENT:
         messages = messages.filter(measurement_link__project_id=project_id)
+    elif attachment_type == AttachmentType.PLAN:
+        plans = Plan.objects.filter(project_id=project_id)
+        messages = messages.filter(document__in=plans.values("latest_document_id"))
     elif attachment_type:
         messages = messages.filter(document__project_id=project_id, document__kind=attachment_type)
     if query:

@@ -6,7 +6,6 @@ from uuid import UUID
 from django.db import transaction
 from django.db.models import (
     BooleanField,
-    Exists,
     ExpressionWrapper,
     F,
     OuterRef,
@@ -72,9 +71,13 @@ def _queue_project_emails(project_id: UUID) -> None:
 
 
 def _select_due_memberships() -> QuerySet[Membership]:
-    cutoff = timezone.now() - UNREAD_EMAIL_DELAY
-    return Membership.objects.current().filter(
-        Exists(_select_reportable_messages().filter(created_at__lte=cutoff)),
+    # Unlike EXISTS, this subquery is never planned as a scan of all messages.
+    oldest_message = _select_reportable_messages().order_by("sequence")[:1]
+    memberships = Membership.objects.current().alias(
+        unread_since=Subquery(oldest_message.values("created_at"))
+    )
+    return memberships.filter(
+        unread_since__lte=timezone.now() - UNREAD_EMAIL_DELAY,
         project__status=ProjectStatus.ACTIVE,
         muted=False,
         last_read_sequence__gte=F("last_emailed_sequence"),
