@@ -14,7 +14,8 @@ test.each([
   ['2025-01-14T23:59', 'Yesterday'],
   ['2025-01-09T09:00', 'Thursday'],
   ['2025-01-08T09:00', 'Jan 8'],
-  ['2024-12-31T09:00', 'Dec 31, 2024'],
+  ['2024-03-21T09:00', 'Mar 21'],
+  ['2024-03-20T09:00', 'Mar 20, 2024'],
 ])('formatDay writes %s as %s', (timestamp, expectedText) => {
   expect(formatDay(timestamp)).toBe(expectedText);
 });

@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { isThisYear } from 'date-fns/isThisYear';
 import { getCalendars } from 'expo-localization';
 
 const DAYS_PER_WEEK = 7;
+// A date this close to today cannot be mistaken for another year's.
+const MAX_DAYS_WITHOUT_YEAR = 300;
 const RELATIVE_DAY_NAMES = ['Today', 'Yesterday'];
 
 function formatTimestamp(timestamp: string, options: Intl.DateTimeFormatOptions): string {
@@ -25,9 +26,10 @@ export function formatFullDate(timestamp: string): string {
   return formatTimestamp(timestamp, { month: 'short', day: 'numeric', year: 'numeric' });
 }
 
-/** "Jan 6", with the year unless it is the current one. */
+/** "Jan 6", with the year when the date is distant. */
 export function formatDate(timestamp: string): string {
-  if (!isThisYear(timestamp)) return formatFullDate(timestamp);
+  const distanceInDays = Math.abs(differenceInCalendarDays(Date.now(), timestamp));
+  if (distanceInDays > MAX_DAYS_WITHOUT_YEAR) return formatFullDate(timestamp);
   return formatTimestamp(timestamp, { month: 'short', day: 'numeric' });
 }
 
@@ -58,11 +60,16 @@ export function formatDateInSentence(timestamp: string): string {
   return RELATIVE_DAY_NAMES[getAgeInDays(timestamp)]?.toLowerCase() ?? formatDate(timestamp);
 }
 
+/** "January 2027". */
+export function formatMonth(timestamp: string): string {
+  return formatTimestamp(timestamp, { month: 'long', year: 'numeric' });
+}
+
 /** The heading of a list section: "Today", "Yesterday", "This week" or the month. */
 export function formatPeriod(timestamp: string): string {
   const ageInDays = getAgeInDays(timestamp);
   if (ageInDays < DAYS_PER_WEEK) return RELATIVE_DAY_NAMES[ageInDays] ?? 'This week';
-  return formatTimestamp(timestamp, { month: 'long', year: 'numeric' });
+  return formatMonth(timestamp);
 }
 
 /** "expires today", "expires tomorrow" or "expires in 6 days". */
