@@ -54,20 +54,31 @@ export class DeviceStorage {
     await this.services.secureStorage.removeItem(REFRESH_TOKEN_KEY);
   }
 
+  /** Erases the stored projects, messages and lists, and keeps downloaded files. */
+  async eraseCachedValues(userId: string): Promise<void> {
+    await this.eraseKeys(getUserKeyPrefix(userId, 'cache'));
+  }
+
   /** Erases what can be fetched again, and keeps the outbox and drafts. */
   async eraseCache(userId: string): Promise<void> {
-    await this.eraseData(getUserKeyPrefix(userId, 'cache'), getCacheDirectory(userId));
+    await this.eraseCachedValues(userId);
+    await this.eraseFiles(getCacheDirectory(userId));
   }
 
   async eraseUserData(): Promise<void> {
     await this.writeValue('dataOwnerId', null);
-    await this.eraseData(USERS_KEY_PREFIX, USERS_DIRECTORY);
+    await this.eraseKeys(USERS_KEY_PREFIX);
+    await this.eraseFiles(USERS_DIRECTORY);
   }
 
-  private async eraseData(keyPrefix: string, directory: string): Promise<void> {
-    const { keyValueStorage, fileStore } = this.services;
+  private async eraseKeys(keyPrefix: string): Promise<void> {
+    const { keyValueStorage } = this.services;
     const keys = await keyValueStorage.getAllKeys();
     await keyValueStorage.multiRemove(keys.filter((key) => key.startsWith(keyPrefix)));
+  }
+
+  private async eraseFiles(directory: string): Promise<void> {
+    const { fileStore } = this.services;
     await fileStore.deletePath(directory);
     await fileStore.deleteTemporaryFiles();
   }

@@ -51,6 +51,12 @@ export class SessionManager {
     }
   }
 
+  /** Call it while no session runs. The next one fetches everything again. */
+  async eraseCachedValues(): Promise<void> {
+    const user = await this.deviceStorage.readValue('activeUser');
+    if (user) await this.deviceStorage.eraseCachedValues(user.id);
+  }
+
   async signIn({ user, accessToken, refreshToken }: AuthResult): Promise<void> {
     await this.deviceStorage.saveCredentials(user, refreshToken);
     await this.startSession(user, accessToken);
