@@ -14,7 +14,7 @@ import { toastStore } from '@/store/toastStore';
 import type { FakePlatformSignIn } from '@dev/fakes/FakePlatformSignIn';
 
 import { OWNER, PROJECT_NAME } from './builders';
-import { pressButton, runAndRender } from './interactions';
+import { fillFields, pressButton, runAndRender } from './interactions';
 import { TestDevice } from './TestDevice';
 
 /** The services that show system UI. By default the user cancels or denies each prompt. */
@@ -66,7 +66,7 @@ export class TestApp {
   }
 
   async restart(): Promise<void> {
-    await runAndRender(screen.unmount);
+    screen.unmount();
     await this.launch();
   }
 
@@ -87,6 +87,22 @@ export class TestApp {
   }
 }
 
+/** Signs in from Welcome. */
+export async function signIn(email = OWNER.email): Promise<void> {
+  await pressButton('Sign in');
+  await fillFields({ 'E-mail': email, Password: 'oak plank 42' });
+  await pressButton('Sign in');
+}
+
 export function openChat(projectName = PROJECT_NAME): Promise<void> {
-  return pressButton(new RegExp(`^${projectName}`));
+  return pressButton(projectName);
+}
+
+export function openProjectDetails(): Promise<void> {
+  return pressButton(`${PROJECT_NAME}, project details`);
+}
+
+export async function sendText(text: string): Promise<void> {
+  await fillFields({ Message: text });
+  await pressButton('Send');
 }

@@ -175,6 +175,11 @@ export function buildPickedFile(fields: Partial<PickedFile> = {}): PickedFile {
   };
 }
 
+export function buildPickedPhoto(): PickedFile {
+  const dimensions = { width: 1920, height: 2560 };
+  return buildPickedFile({ fileName: 'IMG_1.jpg', mimeType: 'image/jpeg', dimensions });
+}
+
 /** A file without a preview. */
 export function buildDocument(fields: Partial<Document> = {}): Document {
   return {

@@ -11,7 +11,6 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
-jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -20,14 +19,13 @@ jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
 
-// Jest has no layout, so every list is one screen tall and every row has the same height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const screenLayout = { x: 0, y: 0, width: 390, height: 844 };
+  const { ROW_LAYOUT, SCREEN_LAYOUT } = jest.requireActual('./layout');
   return {
     ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: () => screenLayout,
-    measureFirstChildLayout: () => screenLayout,
-    measureItemLayout: () => ({ ...screenLayout, height: 70 }),
+    measureParentSize: () => SCREEN_LAYOUT,
+    measureFirstChildLayout: () => SCREEN_LAYOUT,
+    measureItemLayout: () => ROW_LAYOUT,
   };
 });
 
