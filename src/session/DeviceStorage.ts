@@ -1,6 +1,7 @@
 import type { User } from '@/api/types';
 import type { SyncServices } from '@/sync/context';
 import { getCacheDirectory, USERS_DIRECTORY } from '@/sync/files/filePaths';
+import { parseStoredValue } from '@/sync/persistence/parseStoredValue';
 import {
   getUserKeyPrefix,
   STORAGE_FORMAT_VERSION,
@@ -24,7 +25,7 @@ export class DeviceStorage {
 
   async readValue<Name extends keyof DeviceValues>(name: Name): Promise<DeviceValues[Name] | null> {
     const json = await this.services.keyValueStorage.getItem(`${STORAGE_FORMAT_VERSION}/${name}`);
-    return json === null ? null : JSON.parse(json);
+    return json === null ? null : parseStoredValue(json, this.services.crashReporter);
   }
 
   writeValue<Name extends keyof DeviceValues>(

@@ -34,6 +34,18 @@ test('a profile change from another device is kept for the next launch', async (
   expect(device.session.stores.user.getState().displayName).toBe('Alex Moreno');
 });
 
+test('a corrupt stored profile requires a new sign-in and keeps the outbox', async () => {
+  device.captureCrashReports();
+  await device.storeEveryKindOfData();
+  await device.services.keyValueStorage.setItem('v1/activeUser', '{"id":"own');
+
+  await device.restartApp();
+  expect(getAuthState().session).toBeNull();
+
+  await device.signIn();
+  expect(device.getOutboxItems()).toHaveLength(1);
+});
+
 describe('the user stays signed in, with all data,', () => {
   test.each<[string, () => Response | Promise<Response>]>([
     ['a timeout', () => new Promise(() => {})],

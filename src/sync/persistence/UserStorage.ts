@@ -1,5 +1,7 @@
 import type { Services } from '@/services/types';
 
+import { parseStoredValue } from './parseStoredValue';
+
 /** Starts every AsyncStorage key. A change to a stored shape needs a new version and a migration. */
 export const STORAGE_FORMAT_VERSION = 'v1';
 export const USERS_KEY_PREFIX = `${STORAGE_FORMAT_VERSION}/users/`;
@@ -26,7 +28,7 @@ export class UserStorage {
     private readonly sessionSignal: AbortSignal,
   ) {}
 
-  /** Reports and removes a corrupt entry, which would otherwise stop every launch. */
+  /** Removes each corrupt entry. */
   async readSection<Value>(section: StorageSection): Promise<StoredEntry<Value>[]> {
     const { keyValueStorage, crashReporter } = this.services;
     const prefix = getUserKeyPrefix(this.userId, section);
@@ -36,13 +38,9 @@ export class UserStorage {
     const entries: StoredEntry<Value>[] = [];
     for (const [storageKey, json] of await keyValueStorage.multiGet(storageKeys)) {
       if (json === null) continue;
-      try {
-        entries.push({ key: storageKey.slice(prefix.length), json, value: JSON.parse(json) });
-      } catch {
-        // The parser's own error may quote message text.
-        crashReporter.reportError(new Error(`entry in section '${section}' is not valid JSON`));
-        await keyValueStorage.removeItem(storageKey);
-      }
+      const value = parseStoredValue<Value>(json, crashReporter);
+      if (value === null) await keyValueStorage.removeItem(storageKey);
+      else entries.push({ key: storageKey.slice(prefix.length), json, value });
     }
     return entries;
   }
