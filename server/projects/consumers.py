@@ -2,7 +2,7 @@ import asyncio
 import json
 import time
 from collections import deque
-from contextlib import AsyncExitStack
+from contextlib import AsyncExitStack, suppress
 from enum import IntEnum
 from typing import Any, NoReturn
 from uuid import UUID
@@ -23,7 +23,7 @@ from projects.serializers.events import ClientFrameSerializer, EventType, serial
 from projects.services.events import publish_typing
 
 SUBPROTOCOL = "bearer"
-# A typing frame, the longest valid one, has 68 characters.
+# A typing frame, the longest valid one, has about 70 characters.
 MAX_FRAME_LENGTH = 1024
 PONG_FRAME = json.dumps(serialize_event(EventType.PONG))
 
@@ -55,6 +55,7 @@ class EventConsumer(AsyncWebsocketConsumer):
         await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
+        self.exit_stack.push_async_callback(self._release_channel)
         try:
             token = self._decode_token()
             await self._subscribe_session(token)
@@ -100,6 +101,14 @@ class EventConsumer(AsyncWebsocketConsumer):
         # The session is read after subscribing, so that no sign-out can fall between the two.
         session = await database_sync_to_async(get_device_session)(token)
         self.session_id = str(session.id)
+
+    async def _release_channel(self) -> None:
+        # The channel layer frees a channel only when a waiting `receive` is cancelled, and none is
+        # waiting if the socket closed while an event was arriving.
+        with suppress(TimeoutError):
+            async with asyncio.timeout(0):
+                while self.channel_name in self.channel_layer.channels:  # type: ignore[attr-defined]
+                    await self.channel_receive()
 
     async def _close_and_stop(self, code: CloseCode) -> NoReturn:
         """Close without waiting for the peer's answer, so that no further event is forwarded."""

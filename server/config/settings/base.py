@@ -93,6 +93,8 @@ REST_FRAMEWORK = {
     "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "core.negotiation.IgnoreAcceptNegotiation",
     "DEFAULT_METADATA_CLASS": None,
+    # An error can quote invalid input such as a lone surrogate, which UTF-8 cannot encode.
+    "UNICODE_JSON": False,
     "DEFAULT_SCHEMA_CLASS": "core.schema.ErrorResponseAutoSchema",
     "EXCEPTION_HANDLER": "drf_standardized_errors.handler.exception_handler",
 }

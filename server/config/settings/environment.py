@@ -80,7 +80,7 @@ def read_storage() -> dict[str, Any]:
             "region_name": env.str("S3_REGION", "") or None,
             "signature_version": "s3v4",
             "querystring_expire": 300,
-            # Each transfer thread would hold an 8 MB part in memory.
-            "transfer_config": TransferConfig(use_threads=False),
+            # Parts are held in memory, so they are sent one at a time at S3's minimum size.
+            "transfer_config": TransferConfig(use_threads=False, multipart_chunksize=5 * 1024**2),
         },
     }

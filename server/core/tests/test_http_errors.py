@@ -13,6 +13,14 @@ def test_malformed_json_gets_400(owner_api, body):
     )
 
 
+def test_error_may_quote_a_lone_surrogate(owner_api):
+    body = rb'{"token": "phone", "platform": "\ud83c"}'
+
+    response = owner_api.put("/me/device-token", body, content_type="application/json")
+
+    assert get_error(response) == (400, "invalid_choice")
+
+
 def test_too_many_multipart_fields_get_400(project, owner_api):
     fields = {f"field{index}": "" for index in range(1100)}
 

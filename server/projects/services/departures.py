@@ -7,7 +7,7 @@ from uuid import UUID
 from django.db.models import Q
 
 from accounts.models import User
-from projects.models import Invite, Membership, Project, Role, SystemEventKind
+from projects.models import Invite, Membership, Project, ProjectStatus, Role, SystemEventKind
 from projects.serializers.events import EventType
 from projects.services.events import publish_project_event
 from projects.services.message_log import append_system_message
@@ -32,12 +32,15 @@ def list_ownership_transfers(*, user: User) -> list[OwnershipTransfer]:
 
 def remove_user_from_projects(*, user: User) -> None:
     """Delete all memberships of the locked `user`, who is deleted in the same transaction."""
-    projects = Project.objects.filter(id__in=user.memberships.values("project_id"))
+    # Deleted projects have no memberships, but their purge also writes the user's messages.
+    projects = Project.objects.filter(
+        Q(id__in=user.memberships.values("project_id")) | Q(status=ProjectStatus.DELETED)
+    )
     locked_projects = list(projects.select_for_update(no_key=True).order_by("id"))
     memberships = {membership.project_id: membership for membership in user.memberships.current()}
     successors = _find_successors(locked_projects)
     user.memberships.all().delete()
-    Invite.objects.filter(email=user.email, accepted_at__isnull=False).delete()
+    Invite.objects.filter(email=user.email).exclude(id__in=Invite.objects.pending()).delete()
 
     for project in locked_projects:
         publish_project_event(EventType.PROJECT_UPDATED, project_id=project.id)
