@@ -84,7 +84,7 @@ export class ApiProcess extends ManagedProcess {
     environment: Environment,
     logPath: string,
   ) {
-    super(buildApiCommand(addresses), environment, logPath);
+    super([...buildApiCommand(addresses), '--ws-per-message-deflate=false'], environment, logPath);
   }
 
   get url(): string {
