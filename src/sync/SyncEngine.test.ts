@@ -40,6 +40,8 @@ const STEPS = {
     await device.sendText(body);
   },
   postMessage: ({ device }) => device.project.appendMessage(),
+  postAndDeleteMessage: ({ device: { project } }) =>
+    project.deleteMessage(project.appendMessage().id),
   postManyMessages: ({ device }, index) => device.project.appendMessages(index % 2 ? 60 : 210),
   deleteMessage({ device }, index) {
     const otherMessages = device.project.messages.filter(({ senderId }) => senderId !== OWNER.id);
@@ -51,7 +53,9 @@ const STEPS = {
     if (event) device.network.socket.emitFrame(event);
   },
   deliverRecentEvents({ device, events }, index) {
-    events.slice(-1 - index).forEach((event) => device.network.socket.emitFrame(event));
+    const recentEvents = events.slice(-1 - index);
+    if (index % 2) recentEvents.reverse();
+    recentEvents.forEach((event) => device.network.socket.emitFrame(event));
   },
   deliverResponse: ({ responseDeliveries }, index) => selectItem(responseDeliveries, index % 3)?.(),
   loadOlderPage({ device: { session } }) {
@@ -92,6 +96,17 @@ async function createSimulation(): Promise<Simulation> {
   return { device, events, responseDeliveries: [], sentBodies: [] };
 }
 
+/** The sequences of the messages that the timeline lacks although its range and revision cover them. */
+function findMissedSequences({ session, project }: TestDevice): number[] {
+  const { messages, revision, hasOlderMessages } = session.stores.timelines.getEntry(PROJECT_ID)!;
+  const firstSequence = hasOlderMessages ? messages[0]!.sequence : 0;
+  const heldRevisions = new Set(messages.map((message) => message.revision));
+  return project.messages
+    .filter((message) => message.sequence >= firstSequence && message.revision <= revision)
+    .filter((message) => !heldRevisions.has(message.revision))
+    .map((message) => message.sequence);
+}
+
 /** Does what a user would once the network is sound: waits, taps Retry and scrolls to the top. */
 async function recoverFromFaults(device: TestDevice) {
   const { sync, stores } = device.session;
@@ -116,6 +131,7 @@ test("the timeline converges on the server's under drops, repeats, reordering an
       for (const [stepName, index] of steps) {
         await STEPS[stepName](simulation, index);
         await flushTasks();
+        expect(findMissedSequences(device)).toEqual([]);
       }
       endFaults();
       await recoverFromFaults(device);

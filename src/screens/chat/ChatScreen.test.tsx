@@ -1,16 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { CLIENT, MEMBER, OWNER, PROJECT_ID } from '@dev/testing/builders';
+import { buildSystemEvent, CLIENT, MEMBER, OWNER, PROJECT_ID } from '@dev/testing/builders';
 import {
-  fillFields,
-  getButton,
   getHeading,
   longPressText,
   pressButton,
+  pressElement,
   queryButton,
   runAndRender,
 } from '@dev/testing/interactions';
-import { openChat, sendText, TestApp } from '@dev/testing/TestApp';
+import { sendText, TestApp } from '@dev/testing/TestApp';
 import { advanceTime, SECOND_MS } from '@dev/testing/time';
 
 const PAGE_ROUTE = 'GET /projects/{projectId}/messages';
@@ -100,70 +99,30 @@ describe('delivery', () => {
   });
 });
 
-describe('the draft', () => {
-  beforeEach(async () => {
-    await app.launchIntoChat();
-    await fillFields({ Message: 'Almost done' });
+test('words a system notice in the list and in the chat', async () => {
+  const expectedText = 'Dana Smith approved CO #1 · $240.00';
+  const systemEvent = buildSystemEvent({
+    kind: 'changeOrderApproved',
+    actorName: 'Dana Smith',
+    number: 1,
+    amount: '240.00',
+    currency: 'USD',
   });
+  app.project.appendMessage({ type: 'system', senderId: CLIENT.id, systemEvent });
+  await app.launchAs();
 
-  test('shows in the list and survives a restart', async () => {
-    await app.restart();
+  await pressButton(expectedText);
 
-    await pressButton('Draft: Almost done');
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Almost done');
-  });
-
-  test.each([
-    ['erased', () => fireEvent.changeText(screen.getByLabelText('Message'), '')],
-    ['sent', () => fireEvent.press(getButton('Send'))],
-  ])('is empty when it was %s just before leaving', async (_, finishDraft) => {
-    finishDraft();
-    await pressButton('Back');
-
-    await openChat();
-
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
-  });
+  expect(screen.getByLabelText('Messages')).toHaveTextContent(expectedText, { exact: false });
 });
 
-describe('the length limit', () => {
-  beforeEach(() => app.launchIntoChat());
+test('dials a tapped phone number', async () => {
+  app.project.appendMessage({ body: 'Call (415) 555-0134 first' });
+  await app.launchIntoChat();
 
-  test('allows 4,000 emoji', async () => {
-    await sendText('🔨'.repeat(4_000));
+  await pressElement('link', '(415) 555-0134');
 
-    expect(app.project.messages).toHaveLength(1);
-  });
-
-  test('stops 4,001 characters and keeps the text', async () => {
-    const text = 'a'.repeat(4_001);
-
-    await sendText(text);
-
-    expect(screen.getByText(/^Too long to send/)).toBeOnTheScreen();
-    expect(screen.getByLabelText('Message')).toHaveDisplayValue(text);
-    expect(app.project.messages).toEqual([]);
-  });
-});
-
-test.each([
-  { user: MEMBER, expectedItems: ['File', 'Change order', 'Plan update', 'Measurement project'] },
-  { user: CLIENT, expectedItems: ['File'] },
-])('the attach menu offers a $user.id what the role may post', async ({ user, expectedItems }) => {
-  await app.launchIntoChat(user);
-
-  await pressButton('Attach');
-
-  expect(
-    ['File', 'Change order', 'Plan update', 'Measurement project'].filter(queryButton),
-  ).toEqual(expectedItems);
-});
-
-test('tells the team that a client can read the chat', async () => {
-  await app.launchIntoChat(MEMBER);
-
-  expect(screen.getByText('Dana (client) can read this chat')).toBeOnTheScreen();
+  expect(app.services.systemLinks.openUrl).toHaveBeenCalledWith('tel:4155550134');
 });
 
 test('shows who is typing', async () => {

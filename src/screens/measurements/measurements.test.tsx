@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ErrorCode } from '@/api/types';
-import { buildMeasurementLink, buildPage, CLIENT } from '@dev/testing/builders';
+import type { DocumentListItem, ErrorCode } from '@/api/types';
+import {
+  buildDocument,
+  buildDocumentListItem,
+  buildMeasurementLink,
+  buildPage,
+  CLIENT,
+} from '@dev/testing/builders';
 import {
   fillFields,
   getButton,
@@ -129,6 +135,43 @@ describe('connecting an account', () => {
 
     expect(getButton('Connect account')).toBeOnTheScreen();
   });
+});
+
+test('Account disconnects a connected measurement account', async () => {
+  let connectedAt: string | null = new Date().toISOString();
+  app.server.setRoute('GET /measurement/connection', () => ({
+    isConfigured: true,
+    isConnected: connectedAt !== null,
+    connectedAt,
+  }));
+  app.server.setRoute('DELETE /measurement/connection', () => {
+    connectedAt = null;
+  });
+  await app.launchAs();
+  await pressButton('Account');
+
+  await pressButton('Disconnect');
+  await pressButton('Disconnect account');
+
+  expect(screen.getByText('Not connected')).toBeOnTheScreen();
+});
+
+test('Documents marks a link whose measurement project was modified', async () => {
+  const measurementLink = buildMeasurementLink({ isUpdated: true });
+  const item: DocumentListItem = {
+    ...buildDocumentListItem(buildDocument()),
+    type: 'measurement',
+    document: null,
+    measurementLink,
+  };
+  app.server.setRoute('GET /projects/{projectId}/documents', ({ query }) =>
+    buildPage(query.has('type') ? [] : [item]),
+  );
+  await app.launchIntoChat();
+
+  await pressButton('Documents');
+
+  expect(getButton('Smith Kitchen')).toHaveTextContent(/Updated/);
 });
 
 describe('a shared card', () => {

@@ -166,6 +166,11 @@ test('losing access closes every screen and dialog of the project, with a notice
 });
 
 describe('Invite', () => {
+  async function chooseClientRole() {
+    await pressButton('Invite as: Choose a role');
+    fireEvent(screen.getByLabelText('Invite as'), 'valueChange', 'client');
+  }
+
   beforeEach(async () => {
     await launchIntoDetails();
     await pressButton('Invite');
@@ -182,14 +187,27 @@ describe('Invite', () => {
   test('sends the chosen role, and shows a refusal beside the address', async () => {
     const route = 'POST /projects/{projectId}/invites';
     app.network.failRequests(route, { status: 400, code: 'already_member', attr: 'email' });
-    await pressButton('Invite as: Choose a role');
-    fireEvent(screen.getByLabelText('Invite as'), 'valueChange', 'client');
+    await chooseClientRole();
     await fillFields({ 'By e-mail': ` ${CLIENT.email} ` });
 
     await pressButton('Send');
 
     expect(app.network.getRequestBodies(route)).toEqual([{ role: 'client', email: CLIENT.email }]);
     expect(getFieldError('By e-mail')).toHaveTextContent('This person is already in the project.');
+  });
+
+  test('shares the link and code of the chosen role', async () => {
+    const invite = buildInvite({ role: 'client', code: 'W9R3TC' });
+    app.server.setRoute('POST /projects/{projectId}/invites', () => invite);
+    app.server.setRoute('GET /projects/{projectId}/invites', () => [buildInvite(), invite]);
+    await chooseClientRole();
+
+    await pressButton('Create share link');
+    await pressButton('Share link');
+
+    expect(app.services.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining(`${invite.url}\nInvite code: W9R3TC`),
+    );
   });
 
   test('updates the pending invites live', async () => {
