@@ -24,11 +24,13 @@ function Launcher(): ReactNode {
 
   useEffect(() => {
     const manager = new SessionManager(services);
-    Promise.all([loadFonts(), manager.restoreSession()])
+    const restoration = manager.restoreSession();
+    Promise.all([loadFonts(), restoration])
       .then(() => setSessionManager(manager))
       .catch(showBoundary)
       .finally(hideSplashScreen);
-    return () => manager.store.getState().session?.dispose();
+    const disposeSession = (): void => manager.store.getState().session?.dispose();
+    return () => void restoration.then(disposeSession, disposeSession);
   }, [services, showBoundary]);
 
   if (!sessionManager) return null;

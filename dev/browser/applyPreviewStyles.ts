@@ -3,7 +3,7 @@ const PREVIEW_CSS = `
   body { background: #dde3ec; }
   #root { max-width: 480px; margin: 0 auto; overflow: clip; }
   input, textarea { field-sizing: content; outline: none; }
-  * { scrollbar-width: none; }
+  * { scrollbar-width: none; overflow-anchor: none; }
 `;
 
 export function applyPreviewStyles(): void {

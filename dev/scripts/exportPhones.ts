@@ -9,7 +9,7 @@ import demoLogins from '../demo/logins.json';
 import measurementCredentials from '../fake_measurement_provider/credentials.json';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/phones');
-const MAX_BUNDLE_BYTES = 6 * 1024 * 1024;
+const MAX_BUNDLE_BYTES = 6_000_000;
 // Source maps omit JSON modules, so those of dev/ are recognized by their content.
 const DEV_PASSWORDS = [demoLogins.password, measurementCredentials.password];
 

@@ -37,14 +37,15 @@ export function useDocumentList(filter: DocumentFilter): DocumentList {
   const projectId = useProjectId();
   const { api, queryClient } = useSession();
   const query = useInfiniteQuery(buildDocumentsQuery(api, projectId, filter));
-  const plans = usePlans() ?? [];
+  const plans = usePlans();
   if (query.data) return { items: flattenPages(query.data), query };
 
-  const cachedItems = flattenPages(
-    queryClient.getQueryData(buildDocumentsQuery(api, projectId, {}).queryKey),
-  );
-  const matchingItems = [...(cachedItems ?? []).filter(({ type }) => type !== 'plan'), ...plans]
+  const unfilteredList = queryClient.getQueryData(buildDocumentsQuery(api, projectId, {}).queryKey);
+  const isCacheComplete = !!plans && unfilteredList?.pages.at(-1)?.nextCursor === null;
+  const matchingItems = (flattenPages(unfilteredList) ?? [])
+    .filter(({ type }) => type !== 'plan')
+    .concat(plans ?? [])
     .filter((item) => matchesFilter(item, filter))
     .sort((a, b) => b.messageSequence - a.messageSequence);
-  return { items: matchingItems.length > 0 ? matchingItems : undefined, query };
+  return { items: isCacheComplete || matchingItems.length > 0 ? matchingItems : undefined, query };
 }

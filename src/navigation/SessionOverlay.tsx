@@ -1,18 +1,26 @@
-import { CommonActions, type NavigationState } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationHelpers,
+  type NavigationState,
+} from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect } from 'react';
 
 import { NotificationBanner } from '@/components/account/NotificationBanner';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useSession } from '@/hooks/useSession';
 import { useAuthState, useSessionManager } from '@/hooks/useSessionManager';
 import { showToast } from '@/store/toastStore';
 
 import { getRouteProjectId } from './getRouteProjectId';
+import type { RootStackParams } from './routes';
+
+interface SessionOverlayProps extends Pick<NavigationState, 'routes'> {
+  /** The stack's own helpers, which unlike the container's work in the first effects. */
+  navigation: NavigationHelpers<RootStackParams>;
+}
 
 /** Navigates in response to events from outside the screens, and shows the notification banner. */
-export function SessionOverlay({ routes }: Pick<NavigationState, 'routes'>): ReactNode {
-  const navigation = useAppNavigation();
+export function SessionOverlay({ navigation, routes }: SessionOverlayProps): ReactNode {
   const sessionManager = useSessionManager();
   const { stores, sync } = useSession();
   const { pendingInvite, requestedProjectId } = useAuthState();

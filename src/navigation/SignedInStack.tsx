@@ -28,10 +28,10 @@ export function SignedInStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      layout={({ children, state }) => (
+      layout={({ children, navigation, state }) => (
         <>
           {children}
-          <SessionOverlay routes={state.routes} />
+          <SessionOverlay navigation={navigation} routes={state.routes} />
         </>
       )}
     >

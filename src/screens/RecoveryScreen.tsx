@@ -5,8 +5,17 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { SessionManager } from '@/session/SessionManager';
 
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const services = useServices();
+  // The way out when a cached value is what fails to render, and would at every launch.
+  const reload = useAction(async () => {
+    await new SessionManager(services).eraseCachedValues();
+    resetErrorBoundary();
+  });
   return (
     <Screen>
       <EmptyState
@@ -17,6 +26,12 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode
       />
       <ScreenFooter>
         <Button label="Restart Chalkline" onPress={resetErrorBoundary} />
+        <Button
+          label="Reload projects"
+          variant="secondary"
+          isBusy={reload.isPending}
+          onPress={reload.run}
+        />
       </ScreenFooter>
     </Screen>
   );

@@ -3,10 +3,9 @@ import { createContext, type ReactNode, use } from 'react';
 import { View } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
   type MD3Theme,
   ThemeProvider as PaperThemeProvider,
+  useTheme as usePaperTheme,
 } from 'react-native-paper';
 
 import { COLORS, type Colors, type ColorScheme, FONT_FAMILIES } from './tokens';
@@ -14,7 +13,7 @@ import { COLORS, type Colors, type ColorScheme, FONT_FAMILIES } from './tokens';
 interface Theme {
   scheme: ColorScheme;
   colors: Colors;
-  paperTheme: MD3Theme;
+  paperOverrides: Pick<MD3Theme, 'dark' | 'fonts'> & { colors: Partial<MD3Theme['colors']> };
   tailwindVariables: ReturnType<typeof vars>;
 }
 
@@ -23,7 +22,7 @@ function getRgbChannels(hexColor: string): string {
   return [1, 3, 5].map((index) => parseInt(hexColor.slice(index, index + 2), 16)).join(' ');
 }
 
-function buildTheme(scheme: ColorScheme, paperBaseTheme: MD3Theme): Theme {
+function buildTheme(scheme: ColorScheme): Theme {
   const colors = COLORS[scheme];
   const variables = Object.entries(colors).map(([token, hexColor]) => [
     `--color-${token}`,
@@ -33,13 +32,12 @@ function buildTheme(scheme: ColorScheme, paperBaseTheme: MD3Theme): Theme {
     scheme,
     colors,
     tailwindVariables: vars(Object.fromEntries(variables)),
-    paperTheme: {
-      ...paperBaseTheme,
+    paperOverrides: {
+      dark: scheme === 'dark',
       fonts: configureFonts({
         config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
       }),
       colors: {
-        ...paperBaseTheme.colors,
         primary: colors.primary,
         onPrimary: colors.onPrimary,
         surface: colors.surface,
@@ -56,8 +54,8 @@ function buildTheme(scheme: ColorScheme, paperBaseTheme: MD3Theme): Theme {
 }
 
 const THEMES: Record<ColorScheme, Theme> = {
-  light: buildTheme('light', MD3LightTheme),
-  dark: buildTheme('dark', MD3DarkTheme),
+  light: buildTheme('light'),
+  dark: buildTheme('dark'),
 };
 
 const ThemeContext = createContext(THEMES.light);
@@ -70,9 +68,11 @@ interface ThemeProviderProps {
 /** Applies `scheme` to Tailwind classes, Paper components and `useTheme`. It can be nested. */
 export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactNode {
   const theme = THEMES[scheme];
+  // Importing Paper's own themes instead would add every Paper component to the bundle.
+  const paperTheme = usePaperTheme<MD3Theme>(theme.paperOverrides);
   return (
     <ThemeContext value={theme}>
-      <PaperThemeProvider theme={theme.paperTheme}>
+      <PaperThemeProvider theme={paperTheme}>
         <View className="flex-1 bg-background" style={theme.tailwindVariables}>
           {children}
         </View>

@@ -8,7 +8,7 @@ const fixedColors = {
   blueprint: '#1D4ED8',
   danger: '#B91C1C',
   paper: '#FFFFFF',
-  scrim: '#0F172A',
+  scrim: '#020617',
 };
 
 const lightColors = {

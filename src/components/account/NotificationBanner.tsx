@@ -40,7 +40,7 @@ function BannerCard({ notification, onOpen, onDismiss }: BannerCardProps): React
         role="status"
         aria-label="New message"
         aria-live="polite"
-        className="overflow-hidden rounded-bubble border border-border bg-surface"
+        className="overflow-hidden rounded-bubble border border-inputBorder bg-surfaceRaised"
         style={{ boxShadow: SHADOWS.floating }}
       >
         <ListRow

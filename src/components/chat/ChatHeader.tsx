@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Member } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
 import { InitialsTile } from '@/components/ui/InitialsTile';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +12,16 @@ import { useMembers } from '@/hooks/useMembers';
 import { useProject, useProjectId } from '@/hooks/useProject';
 import { useSession } from '@/hooks/useSession';
 import { formatCount, getFirstName, joinDetails, joinNames } from '@/lib/text';
+
+function describeMembers(members: Member[]): string {
+  if (members.length === 0) return 'Project details';
+  if (members.length === 1) return 'Only you';
+  const clientCount = members.filter(({ role }) => role === 'client').length;
+  return joinDetails(
+    `${members.length - clientCount} team`,
+    clientCount > 0 && formatCount(clientCount, 'client'),
+  );
+}
 
 function ChatSubtitle(): ReactNode {
   const { data: members = [] } = useMembers();
@@ -26,14 +37,9 @@ function ChatSubtitle(): ReactNode {
       </Text>
     );
   }
-  const clientCount = members.filter(({ role }) => role === 'client').length;
-  const teamCount = members.length - clientCount;
   return (
     <Text variant="caption" color="textSecondary" numberOfLines={1}>
-      {joinDetails(
-        teamCount > 0 && `${teamCount} team`,
-        clientCount > 0 && formatCount(clientCount, 'client'),
-      ) || 'Project details'}
+      {describeMembers(members)}
     </Text>
   );
 }

@@ -17,7 +17,7 @@ import { QuickReplies } from './QuickReplies';
 import { UnsentQuote } from './Quote';
 
 const MAX_LINE_COUNT = 6;
-const INPUT_VERTICAL_PADDING = 11;
+const INPUT_VERTICAL_PADDING = 3;
 const MAX_PHOTO_COUNT = 10;
 
 export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | null> }): ReactNode {
@@ -50,23 +50,26 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
       )}
       <View className="-mx-1.5 flex-row items-end gap-2">
         <IconButton icon="add" label="Attach" variant="tonal" onPress={() => setIsMenuOpen(true)} />
-        <TextInput
-          ref={inputRef}
-          aria-label="Message"
-          placeholder="Message"
-          multiline
-          value={text}
-          onChangeText={setText}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          className="min-h-touch min-w-0 flex-1 rounded-[22px] bg-surfaceMuted px-4"
-          style={{
-            paddingVertical: INPUT_VERTICAL_PADDING,
-            maxHeight:
-              TEXT_VARIANTS.body.lineHeight * fontScale * MAX_LINE_COUNT +
-              2 * INPUT_VERTICAL_PADDING,
-          }}
-        />
+        <View className="flex-1 rounded-[22px] bg-surfaceMuted py-2">
+          <TextInput
+            ref={inputRef}
+            aria-label="Message"
+            placeholder="Message"
+            multiline
+            value={text}
+            onChangeText={setText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            hitSlop={8}
+            className="px-4"
+            style={{
+              paddingVertical: INPUT_VERTICAL_PADDING,
+              maxHeight:
+                TEXT_VARIANTS.body.lineHeight * fontScale * MAX_LINE_COUNT +
+                2 * INPUT_VERTICAL_PADDING,
+            }}
+          />
+        </View>
         {characterCount > 0 ? (
           <IconButton
             key="send"

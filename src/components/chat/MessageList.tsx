@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
-import { type NativeScrollEvent, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import type { ChatPosition } from '@/hooks/useChatPosition';
 import { useReadTracking } from '@/hooks/useReadTracking';
@@ -10,20 +10,12 @@ import { JumpToLatestButton } from './JumpToLatestButton';
 import { usePageLoader } from './usePageLoader';
 import { useRowRenderer } from './useRowRenderer';
 import { useScrollToTarget } from './useScrollToTarget';
+import { useStableScroll } from './useStableScroll';
 
-// Within this fraction of the list's height from the end, the list follows new messages.
-const FOLLOW_THRESHOLD = 0.15;
-// A row counts as seen once it is fully visible or fills this much of the list for a moment.
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 15, minimumViewTime: 250 };
+// A row counts as seen once about a line of it has been in view for a moment.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 250 };
 
-function isScrolledToEnd({
-  contentOffset,
-  contentSize,
-  layoutMeasurement,
-}: NativeScrollEvent): boolean {
-  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-  return distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-}
+const CONTENT_POSITION_CONFIG = { startRenderingFromBottom: true };
 
 function getRowKey(row: ChatRow): string {
   return row.key;
@@ -46,22 +38,23 @@ export function MessageList({ rows, position }: MessageListProps): ReactNode {
   const renderRow = useRowRenderer(highlightedKey);
   const olderPage = usePageLoader({ direction: 'older', hasPage: hasOlderMessages });
   const newerPage = usePageLoader({ direction: 'newer', hasPage: hasNewerMessages });
-  const [isAtEnd, setIsAtEnd] = useState(true);
+  const scroll = useStableScroll(listRef, position);
 
-  const [visibleSequence, setVisibleSequence] = useState<number>();
+  const [viewedSequence, setViewedSequence] = useState<number>();
   const recordVisibleRows = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<ChatRow>[] }) => {
-      setVisibleSequence(
-        Math.max(0, ...viewableItems.map(({ item }) => getRowSequence(item) ?? 0)),
-      );
+      setViewedSequence(Math.max(0, ...viewableItems.map(({ item }) => getRowSequence(item) ?? 0)));
     },
     [],
   );
+  const visibleSequence = scroll.isFollowing
+    ? position.timeline?.messages.at(-1)?.sequence
+    : viewedSequence;
   // What the list shows on its way to a target has not been read.
   useReadTracking(position.scrollTarget ? undefined : visibleSequence);
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={scroll.handleContainerLayout}>
       <FlashList
         ref={listRef}
         role="list"
@@ -70,27 +63,22 @@ export function MessageList({ rows, position }: MessageListProps): ReactNode {
         keyExtractor={getRowKey}
         getItemType={getRowType}
         renderItem={renderRow}
-        maintainVisibleContentPosition={{
-          startRenderingFromBottom: true,
-          autoscrollToBottomThreshold:
-            hasNewerMessages || position.scrollTarget ? undefined : FOLLOW_THRESHOLD,
-          // An animated scroll falls behind a burst of messages, and the list stops following.
-          animateAutoScrollToBottom: false,
-        }}
+        maintainVisibleContentPosition={CONTENT_POSITION_CONFIG}
         onStartReached={olderPage.loadPage}
         onStartReachedThreshold={1}
         onEndReached={newerPage.loadPage}
         // The header keeps one height in every state, so that it never moves the rows.
         ListHeaderComponent={<View className="min-h-touch justify-center">{olderPage.status}</View>}
-        ListFooterComponent={<View className="py-1.5">{newerPage.status}</View>}
+        ListFooterComponent={<View>{newerPage.status}</View>}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={recordVisibleRows}
-        onScroll={(event) => setIsAtEnd(isScrolledToEnd(event.nativeEvent))}
+        onScroll={scroll.handleScroll}
+        onContentSizeChange={scroll.handleContentSizeChange}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode={Platform.select({ ios: 'interactive' })}
+        onScrollBeginDrag={Keyboard.dismiss}
         {...listProps}
       />
-      {(!isAtEnd || hasNewerMessages) && (
+      {!scroll.isFollowing && (
         <JumpToLatestButton onPress={() => position.setScrollTarget({ type: 'end' })} />
       )}
     </View>

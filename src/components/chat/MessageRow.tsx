@@ -48,7 +48,7 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactN
   const canReply = canPost && row.type === 'message' && !row.message.deleted;
 
   return (
-    <View className={isFirstInGroup ? 'pt-2' : undefined}>
+    <View className={isLastInGroup ? 'pb-2' : undefined}>
       <SwipeToReply onReply={canReply ? () => startReply(row.message.id) : undefined}>
         <View
           role="listitem"

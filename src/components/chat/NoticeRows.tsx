@@ -14,7 +14,7 @@ const SYSTEM_EVENT_STYLES: Partial<Record<SystemEvent['kind'], Omit<PillProps, '
 
 function CenteredPill(props: PillProps): ReactNode {
   return (
-    <View className="items-center px-6 pb-0.5 pt-3">
+    <View className="items-center px-6 pb-2.5 pt-1">
       <Pill {...props} />
     </View>
   );
@@ -40,7 +40,7 @@ export const SystemNotice = memo(function SystemNotice({
 
 export function UnreadDivider({ unreadCount }: { unreadCount: number }): ReactNode {
   return (
-    <View className="flex-row items-center gap-3 px-3 pt-3">
+    <View className="flex-row items-center gap-3 px-3 pb-2.5 pt-1.5">
       <View className="h-px flex-1 bg-link/25" />
       <Text variant="caption" weight="semibold" color="link">
         {formatCount(unreadCount, 'new message')}

@@ -6,7 +6,7 @@ import { FillImage } from '@/components/ui/FillImage';
 import { Icon } from '@/components/ui/Icon';
 import { type Paging, SectionedList } from '@/components/ui/SectionedList';
 import { useIsAvailableOffline, useOpenDocument, useThumbnailUri } from '@/hooks/useDocumentFiles';
-import { formatPeriod } from '@/lib/dates';
+import { formatMonth } from '@/lib/dates';
 
 import { getItemTitle } from './getItemTitle';
 
@@ -56,18 +56,18 @@ function PhotoTile({
 }
 
 interface GridRow {
-  period: string;
+  month: string;
   items: DocumentListItem[];
 }
 
 function buildGridRows(items: DocumentListItem[]): GridRow[] {
   const rows: GridRow[] = [];
   for (const item of items) {
-    const period = formatPeriod(item.sentAt);
+    const month = formatMonth(item.sentAt);
     const lastRow = rows.at(-1);
-    if (lastRow?.period === period && lastRow.items.length < COLUMN_INDEXES.length)
+    if (lastRow?.month === month && lastRow.items.length < COLUMN_INDEXES.length)
       lastRow.items.push(item);
-    else rows.push({ period, items: [item] });
+    else rows.push({ month, items: [item] });
   }
   return rows;
 }
@@ -96,7 +96,7 @@ export function PhotoGrid({ items, paging, onOpenMenu }: PhotoGridProps): ReactN
       appearance="plain"
       items={buildGridRows(items)}
       getKey={(row) => row.items.map((item) => item.messageId).join()}
-      getSectionTitle={(row) => row.period}
+      getSectionTitle={(row) => row.month}
       paging={paging}
       renderItem={(row) => (
         <View className="flex-row gap-1.5 pb-1.5">

@@ -32,7 +32,7 @@ export function PendingInviteRow({ invite }: { invite: Invite }): ReactNode {
       title={title}
       subtitle={joinDetails(
         ROLE_PILLS[invite.role].label,
-        invite.email && invite.code,
+
         formatExpiry(invite.expiresAt),
       )}
       control={

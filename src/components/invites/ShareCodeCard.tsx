@@ -78,7 +78,7 @@ export function ShareCodeCard({ invite, onCreate }: ShareCodeCardProps): ReactNo
       <Text variant="secondary" color="textSecondary" className="text-center">
         {invite
           ? `Anyone with it joins as ${ROLE_PHRASES[invite.role]} until ${formatDate(invite.expiresAt)}.`
-          : 'One code and link for as many people as you like.'}
+          : 'One code and link for any number of people.'}
       </Text>
       {invite ? (
         <ShareButtons invite={invite} />

@@ -73,14 +73,16 @@ export function MeasurementProjectList({
             <IconTile icon="resize" tone={project.isShared ? 'info' : 'neutral'} size={44} />
           }
           title={project.name}
-          titleAccessory={<MeasurementStatusPill {...project} />}
           subtitle={`Modified ${formatDateInSentence(project.modifiedAt)}`}
           trailing={
-            project.id === selectedId ? (
-              <Icon name="checkmark-circle" size={24} color="link" />
-            ) : (
-              <Icon name="ellipse-outline" size={24} />
-            )
+            <>
+              <MeasurementStatusPill {...project} />
+              {project.id === selectedId ? (
+                <Icon name="checkmark-circle" size={24} color="link" />
+              ) : (
+                <Icon name="ellipse-outline" size={24} />
+              )}
+            </>
           }
           isChecked={project.id === selectedId}
           onPress={() => onSelect(project)}

@@ -64,6 +64,8 @@ export function ProjectList({ activities }: { activities: ProjectActivity[] }): 
       ) : (
         <FlashList
           key={filterName}
+          role="list"
+          aria-label="Projects"
           data={filteredActivities}
           keyExtractor={({ project }) => project.id}
           renderItem={({ item }) => <ProjectCard {...item} />}

@@ -50,7 +50,7 @@ export function ProjectSummary(): ReactNode {
   return (
     <>
       <Pressable role="button" onPress={() => setIsExpanded(true)} className="active:opacity-60">
-        <SummaryContent project={project} numberOfLines={2} />
+        <SummaryContent project={project} numberOfLines={1} />
       </Pressable>
       {isExpanded && (
         <Sheet onClose={() => setIsExpanded(false)}>

@@ -9,7 +9,6 @@ import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { formatListTime } from '@/lib/dates';
-import { getExcerpt } from '@/lib/search';
 
 export interface SearchResult {
   project: Project;
@@ -24,7 +23,7 @@ export function SearchResultRow({
 }: SearchResult & { query: string }): ReactNode {
   const navigation = useAppNavigation();
   const describeMessage = useMessagePreview(project.id);
-  const subtitle = message ? getExcerpt(describeMessage(message), query) : project.siteAddress;
+  const subtitle = message ? describeMessage(message, query) : project.siteAddress;
   return (
     <ListRow
       leading={<InitialsTile id={project.id} name={project.name} size={40} shape="square" />}

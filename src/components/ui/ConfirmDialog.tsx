@@ -60,6 +60,8 @@ export function ConfirmDialog({
         style={{
           backgroundColor: colors.surface,
           borderRadius: 24,
+          borderWidth: 1,
+          borderColor: colors.border,
           marginHorizontal: MARGIN,
           marginTop: 0,
           marginBottom: keyboardHeight,

@@ -7,6 +7,10 @@ import { Icon } from './Icon';
 
 const SIZE = 58;
 
+function AddIcon({ size }: { size: number }): ReactNode {
+  return <Icon name="add" size={size} color="onPrimary" />;
+}
+
 interface FloatingAddButtonProps {
   label: string;
   onPress: () => void;
@@ -18,7 +22,7 @@ export function FloatingAddButton({ label, onPress }: FloatingAddButtonProps): R
     <FAB
       accessibilityLabel={label}
       onPress={onPress}
-      icon={({ size }) => <Icon name="add" size={size} color="onPrimary" />}
+      icon={AddIcon}
       color={colors.onPrimary}
       customSize={SIZE}
       style={{

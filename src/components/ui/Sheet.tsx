@@ -11,9 +11,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/ThemeProvider';
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  const { colors } = useTheme();
   return (
     <BottomSheetBackdrop
       {...props}
+      style={[props.style, { backgroundColor: colors.scrim }]}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel="Close menu"

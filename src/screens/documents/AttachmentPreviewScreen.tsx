@@ -102,7 +102,8 @@ export function AttachmentPreviewScreen({
           action={<Button label="Send" isBusy={form.isSubmitting} onPress={form.submitForm} />}
         />
       </ScreenFooter>
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty} />
+      {/* A photo from the camera is saved nowhere else. */}
+      <DiscardGuard hasUnsavedInput={kind === 'photo' || form.formState.isDirty} />
     </DarkScreen>
   );
 }

@@ -72,9 +72,7 @@ export function InviteScreen({ navigation, route }: ScreenProps<'Invite'>): Reac
         options={ROLE_OPTIONS}
         value={role}
         onChange={setRole}
-        hint={
-          role ? ROLE_DESCRIPTIONS[role] : 'Team for your crew and office, Client for who pays.'
-        }
+        hint={role ? ROLE_DESCRIPTIONS[role] : 'Your crew and office staff are team members.'}
         error={hasTriedToInvite && !role ? 'Choose a role first.' : undefined}
       />
       <FormTextField
