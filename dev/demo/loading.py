@@ -10,6 +10,7 @@ from demo.clock import Clock
 from demo.jobs.other_jobs import load_other_jobs
 from demo.jobs.smith_kitchen import load_smith_kitchen
 from demo.measurement_account import connect_measurement_account, run_measurement_provider
+from demo.stable_ids import assign_stable_ids
 from demo.users import create_login_users, has_login_users
 from projects.models import Document, PreviewState
 from projects.services.previews import create_previews
@@ -20,6 +21,7 @@ PREVIEW_THREAD_COUNT = 4
 # The demo's invites and change orders would otherwise print dozens of e-mails.
 @override_settings(EMAIL_BACKEND="django.core.mail.backends.dummy.EmailBackend")
 @transaction.atomic
+@assign_stable_ids()
 def load_demo() -> None:
     """Load all of the demo or none of it, unless one of its logins already exists."""
     if has_login_users():
