@@ -1,0 +1,45 @@
+import path from 'node:path';
+
+import logins from '@dev/demo/logins.json';
+import { ROOT_DIRECTORY } from '@dev/scripts/paths';
+
+import type { Login, Phone } from '../support/Phone';
+
+const DEVICES = [
+  { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } },
+  { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+] as const;
+// Sheets, lists and images finish moving within this time. Nothing signals when they have.
+const SETTLE_MS = 600;
+const REPAINT_MS = 150;
+
+async function emulateDevice({ page }: Phone, { viewport, insets }: (typeof DEVICES)[number]) {
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(SETTLE_MS);
+}
+
+/** Saves the current screen in both sizes and both schemes, as screenshots/390-light/`name`.png. */
+export async function captureScreen(phone: Phone, name: string) {
+  const { page } = phone;
+  // The browser keeps a hover or focus tint on the last button, which a phone does not.
+  await page.mouse.move(0, 0);
+  await page.evaluate(() => document.querySelector<HTMLElement>('button:focus')?.blur());
+  for (const device of DEVICES) {
+    await emulateDevice(phone, device);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(REPAINT_MS);
+      const directoryName = `${device.viewport.width}-${colorScheme}`;
+      await page.screenshot({
+        path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`),
+      });
+    }
+  }
+  await emulateDevice(phone, DEVICES[0]);
+}
+
+export function getDemoLogin(name: keyof typeof logins.users): Login {
+  return { email: logins.users[name].email, password: logins.password };
+}
