@@ -1,11 +1,11 @@
 import {
   buildChangeOrder,
   buildChangeOrderList,
-  buildDocument,
   buildMeasurementLink,
   buildPage,
   buildUser,
 } from '@dev/testing/builders';
+import { buildDocument } from '@dev/testing/documentBuilders';
 
 import type { FakeServer } from './FakeServer';
 import { createErrorResponse } from './routes';

@@ -13,10 +13,8 @@ import { FakePushGateway } from '@dev/fakes/FakePushGateway';
 import { FakeServer } from '@dev/fakes/FakeServer';
 
 import {
-  buildDocumentListItem,
   buildMembers,
   buildPage,
-  buildPickedFile,
   CLIENT,
   createId,
   MEMBER,
@@ -24,6 +22,7 @@ import {
   PROJECT_ID,
   PROJECT_NAME,
 } from './builders';
+import { buildDocumentListItem, buildPickedFile } from './documentBuilders';
 import { flushTasks } from './time';
 
 function createSyncServices(network: FakeNetwork) {

@@ -1,4 +1,4 @@
-import { buildPickedFile } from '@dev/testing/builders';
+import { buildPickedFile } from '@dev/testing/documentBuilders';
 
 import {
   buildRequiredTextRule,

@@ -2,12 +2,11 @@ import { buildChangeOrdersQuery, buildMembersQuery, buildPlansQuery } from '@/ap
 import {
   buildChangeOrder,
   buildChangeOrderList,
-  buildDocument,
-  buildPlan,
   buildSystemEvent,
   CLIENT,
   PROJECT_ID,
 } from '@dev/testing/builders';
+import { buildDocument, buildPlan } from '@dev/testing/documentBuilders';
 import { createSignedInDevice, TestDevice } from '@dev/testing/TestDevice';
 import { flushTasks } from '@dev/testing/time';
 

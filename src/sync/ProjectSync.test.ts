@@ -1,4 +1,5 @@
-import { buildDocument, OWNER, PROJECT_ID } from '@dev/testing/builders';
+import { OWNER, PROJECT_ID } from '@dev/testing/builders';
+import { buildDocument } from '@dev/testing/documentBuilders';
 import { createSignedInDevice, type TestDevice } from '@dev/testing/TestDevice';
 import { flushTasks } from '@dev/testing/time';
 

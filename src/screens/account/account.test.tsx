@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import {
-  buildPickedPhoto,
   buildPushNotification,
   CLIENT,
   OWNER,
   PROJECT_ID,
   PROJECT_NAME,
 } from '@dev/testing/builders';
+import { buildPickedPhoto } from '@dev/testing/documentBuilders';
 import {
   fillFields,
   getButton,

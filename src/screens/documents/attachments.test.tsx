@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MAX_FILE_BYTES } from '@/api/validation';
 import type { PickedFile } from '@/services/types';
-import { buildPickedFile, buildPickedPhoto, buildPlan } from '@dev/testing/builders';
+import { buildPickedFile, buildPickedPhoto, buildPlan } from '@dev/testing/documentBuilders';
 import {
   fillFields,
   getFieldError,

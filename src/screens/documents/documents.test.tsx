@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildDocument, buildDocumentListItem, buildPlan } from '@dev/testing/builders';
+import { buildDocument, buildDocumentListItem, buildPlan } from '@dev/testing/documentBuilders';
 import {
   emitLayoutEvents,
   fillFields,

@@ -1,13 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import type { DocumentListItem, ErrorCode } from '@/api/types';
-import {
-  buildDocument,
-  buildDocumentListItem,
-  buildMeasurementLink,
-  buildPage,
-  CLIENT,
-} from '@dev/testing/builders';
+import { buildMeasurementLink, buildPage, CLIENT } from '@dev/testing/builders';
+import { buildDocument, buildDocumentListItem } from '@dev/testing/documentBuilders';
 import {
   fillFields,
   getButton,

@@ -1,5 +1,6 @@
 import type { Document } from '@/api/types';
-import { buildDocument, buildPlan, OWNER } from '@dev/testing/builders';
+import { OWNER } from '@dev/testing/builders';
+import { buildDocument, buildPlan } from '@dev/testing/documentBuilders';
 import { TestDevice } from '@dev/testing/TestDevice';
 import { advanceTime, flushTasks, SECOND_MS } from '@dev/testing/time';
 

@@ -1,4 +1,5 @@
-import { buildPickedFile, OWNER, PROJECT_ID } from '@dev/testing/builders';
+import { OWNER, PROJECT_ID } from '@dev/testing/builders';
+import { buildPickedFile } from '@dev/testing/documentBuilders';
 import { createSignedInDevice, type TestDevice } from '@dev/testing/TestDevice';
 import { advanceTime, flushTasks, SECOND_MS } from '@dev/testing/time';
 

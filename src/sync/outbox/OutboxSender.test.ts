@@ -1,6 +1,7 @@
 import type { Post } from '@/store/outboxItem';
 import type { Route } from '@dev/fakes/routes';
-import { buildMessage, buildPickedFile } from '@dev/testing/builders';
+import { buildMessage } from '@dev/testing/builders';
+import { buildPickedFile } from '@dev/testing/documentBuilders';
 import { createSignedInDevice, type TestDevice } from '@dev/testing/TestDevice';
 import { advanceTime, flushTasks, MINUTE_MS, SECOND_MS } from '@dev/testing/time';
 
