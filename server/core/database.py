@@ -16,3 +16,11 @@ def release_database_connection() -> None:
     """
     if not connection.in_atomic_block:
         connection.close()
+
+
+def discard_broken_connections() -> None:
+    """Replace all pooled connections that a database restart has broken.
+
+    The pool would find them one at a time with a growing delay, which fails several requests.
+    """
+    connection.pool.check()  # type: ignore[attr-defined]  # Specific to the PostgreSQL backend.

@@ -1,6 +1,8 @@
 import asyncio
+from contextlib import ExitStack
 from unittest.mock import AsyncMock, Mock
 
+import psycopg
 import pytest
 from channels.layers import get_channel_layer
 from django.db import OperationalError, connection
@@ -45,3 +47,22 @@ def test_failed_enqueue_does_not_fail_the_request(project, owner_api, monkeypatc
 def test_database_outage_gets_503(owner_api, path):
     with connection.execute_wrapper(Mock(side_effect=OperationalError)):
         assert get_error(owner_api.get(path)) == (503, "service_unavailable")
+
+
+@pytest.mark.django_db(transaction=True)
+def test_database_restart_fails_at_most_one_request(signed_out_api, monkeypatch):
+    connection.close()
+    pool = connection.pool
+    with ExitStack() as stack:
+        pooled = [stack.enter_context(pool.connection()) for _ in range(pool.max_size)]
+    with psycopg.connect(**pool.kwargs) as observer:
+        for pooled_connection in pooled:
+            observer.execute(
+                "SELECT pg_terminate_backend(%s)", [pooled_connection.info.backend_pid]
+            )
+
+    with monkeypatch.context() as patch:
+        patch.setattr(pool, "timeout", 0.1)
+        signed_out_api.get("/health")
+
+    assert signed_out_api.get("/health").status_code == 200
