@@ -65,7 +65,10 @@ export function useChatPosition(anchorSequence: number | undefined): ChatPositio
       .catch((error) => {
         handleBackgroundError(error);
         if (controller.signal.aborted) return;
-        setScrollTarget(null);
+        // The oldest cached row is the nearest that the chat can get to the first unread message.
+        const sequence = stores.timelines.getEntry(projectId)?.messages[1]?.sequence;
+        const canFallBack = scrollTarget.type === 'firstUnread' && sequence !== undefined;
+        setScrollTarget(canFallBack ? { type: 'firstUnread', sequence } : null);
         showToast('Older messages need a connection.');
       });
     return () => controller.abort();

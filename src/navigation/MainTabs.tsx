@@ -46,7 +46,12 @@ export function MainTabs(): ReactNode {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
         tabBarLabelStyle: { ...TEXT_VARIANTS.caption, fontFamily: FONT_FAMILIES.semibold },
-        tabBarBadgeStyle: { fontFamily: FONT_FAMILIES.semibold, fontSize: 11, end: -10 },
+        tabBarBadgeStyle: {
+          fontFamily: FONT_FAMILIES.semibold,
+          fontSize: 11,
+          start: 20,
+          end: 'auto',
+        },
       }}
     >
       <Tabs.Screen

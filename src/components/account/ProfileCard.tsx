@@ -15,9 +15,16 @@ export function ProfileCard(): ReactNode {
     <Card className="flex-row items-center gap-3 py-4 pl-4 pr-2.5">
       <Avatar id={id} name={displayName} avatarUrl={avatarUrl} size={58} />
       <View className="flex-1">
-        <Text variant="heading">{displayName}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {companyName ? `${companyName}\n${email}` : email}
+        <Text variant="heading" numberOfLines={2}>
+          {displayName}
+        </Text>
+        {companyName !== '' && (
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {companyName}
+          </Text>
+        )}
+        <Text variant="secondary" color="textSecondary" numberOfLines={1} ellipsizeMode="middle">
+          {email}
         </Text>
       </View>
       <TextButton

@@ -14,6 +14,8 @@ import { SHADOWS } from '@/theme/tokens';
 
 // Below this, the full artwork would push the buttons off the screen.
 const FULL_ARTWORK_MIN_WINDOW_HEIGHT = 760;
+// The id selects the avatar's color, which must stand out from the blue.
+const TEAL_AVATAR_ID = '1';
 const SHADOW_STYLE = { boxShadow: SHADOWS.floating };
 
 /** The brand and an illustration of a job: a message, a photo and a change order on a plan. */
@@ -40,7 +42,7 @@ export function WelcomeHero(): ReactNode {
             </View>
           )}
           <View className="flex-row items-end gap-2">
-            <InitialsTile id="MR." name="Marco Ruiz" size={32} shape="circle" />
+            <InitialsTile id={TEAL_AVATAR_ID} name="Marco Ruiz" size={32} shape="circle" />
             <View
               className="shrink rounded-bubble rounded-bl-md bg-surface px-3.5 py-2"
               style={SHADOW_STYLE}

@@ -14,9 +14,9 @@ import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermissions } from '@/hooks/usePermissions';
 import { formatDayAndTime } from '@/lib/dates';
-import { formatSignedAmount } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
+import { AmountText } from './AmountText';
 import { describeDecision, STATE_PILLS } from './changeOrderStates';
 import { DecisionButtons } from './DecisionButtons';
 
@@ -67,9 +67,7 @@ export function ChangeOrderCard({
           {changeOrder?.document && <DocumentThumbnail document={changeOrder.document} />}
         </View>
         <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-          <Text variant="title" className="shrink grow">
-            {formatSignedAmount(terms.amount, terms.currency)}
-          </Text>
+          <AmountText variant="title" amount={terms.amount} currency={terms.currency} />
           <MessageMeta />
         </View>
       </BubbleButton>

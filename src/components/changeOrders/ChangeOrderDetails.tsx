@@ -16,9 +16,10 @@ import { Text } from '@/components/ui/Text';
 import { useOpenDocument } from '@/hooks/useDocumentFiles';
 import { usePeople } from '@/hooks/usePeople';
 import { formatFullDateAndTime } from '@/lib/dates';
-import { formatSignedAmount, isCreditAmount } from '@/lib/money';
+import { isCreditAmount } from '@/lib/money';
 import { shortenFileName } from '@/lib/text';
 
+import { AmountText } from './AmountText';
 import { describeDecision, STATE_PILLS } from './changeOrderStates';
 
 const STATE_ICONS: Record<ChangeOrder['state'], IconName> = {
@@ -42,7 +43,7 @@ export function ChangeOrderDetails({ changeOrder }: { changeOrder: ChangeOrder }
             </Text>
             <Pill {...STATE_PILLS[state]} />
           </View>
-          <Text variant="display">{formatSignedAmount(amount, currency)}</Text>
+          <AmountText variant="display" amount={amount} currency={currency} />
         </View>
         <View className="gap-1 border-t border-border p-4">
           <Text variant="heading" selectable>

@@ -62,7 +62,7 @@ export function Button({
         backgroundColor: colors[fill],
       }}
     >
-      <View className="min-w-20 flex-row items-center justify-center gap-2 px-3 py-2">
+      <View className="min-w-20 flex-row items-center justify-center gap-1.5 p-2">
         {isBusy ? (
           <Spinner color={content} />
         ) : (

@@ -34,13 +34,13 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Text variant="heading" numberOfLines={2} className="flex-1">
+          <Text variant="heading" numberOfLines={3} className="flex-1">
             {title}
           </Text>
           {titleAccessory}
         </View>
         {!!subtitle && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={3}>
             {subtitle}
           </Text>
         )}

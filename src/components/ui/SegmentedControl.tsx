@@ -32,7 +32,7 @@ export function SegmentedControl<Value extends string>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[10px] px-1.5',
+                'grow items-center justify-center rounded-[10px] px-0.5',
                 isSelected && 'bg-surfaceRaised',
               )}
               style={isSelected && { boxShadow: SHADOWS.raised }}

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PendingInviteNotice } from '@/components/auth/PendingInviteNotice';
@@ -13,6 +13,8 @@ import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 import { useAuthState } from '@/hooks/useSessionManager';
 import type { ScreenProps } from '@/navigation/routes';
+
+const LARGE_HEADLINE_MIN_WIDTH = 350;
 
 function WelcomeMessage(): ReactNode {
   const { hasSessionExpired, pendingInvite } = useAuthState();
@@ -34,13 +36,14 @@ function WelcomeMessage(): ReactNode {
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const isNarrow = useWindowDimensions().width < LARGE_HEADLINE_MIN_WIDTH;
   return (
     <Screen>
       {isFocused && <StatusBar style="light" />}
       <ScrollView bounces={false} contentContainerClassName="grow">
         <WelcomeHero />
         <View className="gap-2 px-6 pt-6" style={{ paddingBottom: bottom + 4 }}>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={isNarrow ? 'title' : 'display'}>
             {'The whole job,\nin one conversation.'}
           </Text>
           <WelcomeMessage />
