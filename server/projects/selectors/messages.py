@@ -82,14 +82,14 @@ def get_message_page(
         )
         return MessagePage(
             messages=load_messages(rows[:PAGE_SIZE]),
-            has_older_messages=messages.filter(sequence__lte=after_sequence).exists(),
+            has_older_messages=_has_messages(messages.filter(sequence__lte=after_sequence)),
             has_newer_messages=len(rows) > PAGE_SIZE,
             revision=revision,
         )
 
     has_newer_messages = False
     if before_sequence is not None:
-        has_newer_messages = messages.filter(sequence__gte=before_sequence).exists()
+        has_newer_messages = _has_messages(messages.filter(sequence__gte=before_sequence))
         messages = messages.filter(sequence__lt=before_sequence)
     rows = list(messages.order_by("-sequence")[: PAGE_SIZE + 1])
     return MessagePage(
@@ -98,6 +98,11 @@ def get_message_page(
         has_newer_messages=has_newer_messages,
         revision=revision,
     )
+
+
+def _has_messages(messages: QuerySet[Message]) -> bool:
+    # `exists()` drops the ordering, without which PostgreSQL scans the table for a large project.
+    return messages.order_by("sequence").values("sequence").first() is not None
 
 
 def _find_page_start(messages: QuerySet[Message], anchor_sequence: int) -> int:
