@@ -5,9 +5,9 @@ import { registerApp } from '@/registerApp';
 import { getAppSettings } from '@/services/appSettings';
 import { createServices } from '@/services/createServices';
 
-import { applyPreviewStyles } from './browser/applyPreviewStyles';
 import type { ChalklineDev, PushControls } from './browser/ChalklineDev';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { emulatePhone } from './browser/emulatePhone';
 import { FakePushGateway } from './fakes/FakePushGateway';
 
 const API_PORT = 8000;
@@ -27,7 +27,7 @@ const pushControls: PushControls = {
 };
 
 if (Platform.OS === 'web') {
-  applyPreviewStyles();
+  emulatePhone();
   void createBrowserServices(phoneServices).then(({ services, controls }) => {
     const chalklineDev: ChalklineDev = { ...pushControls, ...controls };
     Object.assign(globalThis, { chalklineDev });

@@ -45,6 +45,18 @@ test('a message queued before archiving fails with the reason and can be copied'
   ]);
 });
 
+test('unarchiving brings the composer back on the other phone', async ({ job, openJobChat }) => {
+  const ownerPhone = await openJobChat(job.owner);
+  const clientPhone = await openJobChat(job.client);
+  await job.owner.fetchRoute(`/projects/${job.project.id}/archive`, { method: 'POST' });
+  await expect(clientPhone.getField('Message')).toBeHidden();
+
+  await ownerPhone.openDetails('Members');
+  await ownerPhone.pressButton('Unarchive project');
+
+  await expect(clientPhone.getField('Message')).toBeVisible();
+});
+
 test('a new name reaches the other phone', async ({ job, openJobChat }) => {
   const ownerPhone = await openJobChat(job.owner);
   const memberPhone = await openJobChat(job.member);

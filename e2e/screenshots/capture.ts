@@ -23,9 +23,8 @@ async function emulateDevice({ page }: Phone, { viewport, insets }: (typeof DEVI
 /** Saves the current screen in both sizes and both schemes, as screenshots/390-light/`name`.png. */
 export async function captureScreen(phone: Phone, name: string) {
   const { page } = phone;
-  // The browser keeps a hover or focus tint on the last button, which a phone does not.
+  // The browser keeps a hover tint on the last button, which a phone does not.
   await page.mouse.move(0, 0);
-  await page.evaluate(() => document.querySelector<HTMLElement>('button:focus')?.blur());
   for (const device of DEVICES) {
     await emulateDevice(phone, device);
     for (const colorScheme of ['dark', 'light'] as const) {

@@ -6,7 +6,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextInput } from '@/components/ui/TextInput';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { MAX_MESSAGE_LENGTH, useComposer } from '@/hooks/useComposer';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useProjectId } from '@/hooks/useProject';
 import { TEXT_VARIANTS } from '@/theme/tokens';
@@ -28,8 +27,6 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
   const { text, characterCount, replyToId, setText, cancelReply, sendText } = useComposer();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
-  // The chips outlast the focus briefly, so that a tap that takes the focus still lands on one.
-  const wasFocused = useDebouncedValue(isFocused);
   const picker = useFilePicker({
     maxPhotoCount: MAX_PHOTO_COUNT,
     onPick: (files, kind) => navigation.navigate('AttachmentPreview', { projectId, kind, files }),
@@ -37,9 +34,7 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
 
   return (
     <View className="gap-2 px-4 py-2">
-      {canPostAsTeam && (isFocused || wasFocused) && text === '' && (
-        <QuickReplies onSend={sendText} />
-      )}
+      {canPostAsTeam && isFocused && text === '' && <QuickReplies onSend={sendText} />}
       {replyToId && (
         <View className="-mr-2 flex-row items-center gap-1">
           <View className="flex-1">

@@ -8,8 +8,8 @@ import { Spinner } from '@/components/ui/Spinner';
 import { useCachedFile } from '@/hooks/useCachedFile';
 import type { RemoteFile } from '@/sync/files/filePaths';
 
-// Shows a 4,096 px plan at about one image pixel per point.
-const MAX_ZOOM_SCALE = 10;
+// Shows every pixel of a 4,096 px plan on a phone's screen. A double tap also zooms this far.
+const MAX_ZOOM_SCALE = 5;
 // The current image and its neighbors. A decoded plan page takes about 50 MB.
 const MOUNTED_IMAGE_COUNT = 3;
 
