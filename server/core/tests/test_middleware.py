@@ -1,17 +1,15 @@
 """Sends requests through the ASGI application, in the way that uvicorn does."""
 
-import json
 from datetime import timedelta
 
 import pytest
 from asgiref.sync import sync_to_async
-from asgiref.testing import ApplicationCommunicator
 from django.core.files.uploadedfile import SimpleUploadedFile
 from django.test.client import BOUNDARY, MULTIPART_CONTENT, encode_multipart
 from django.utils import timezone
 
-from config.asgi import application
 from core.uploads import MAX_FILE_BYTES, MAX_UPLOAD_REQUEST_BYTES
+from tests.support.asgi import HttpRequest
 from tests.support.files import list_stored_files
 from tests.support.requests import list_messages
 from tests.support.sockets import TIMEOUT_SECONDS
@@ -19,31 +17,6 @@ from tests.support.sockets import TIMEOUT_SECONDS
 MEBIBYTE = 1024 * 1024
 
 pytestmark = pytest.mark.usefixtures("async_db")
-
-
-class HttpRequest(ApplicationCommunicator):
-    def __init__(self, method, path, headers):
-        encoded_headers = [(name.encode(), str(value).encode()) for name, value in headers.items()]
-        scope = {
-            "type": "http",
-            "method": method,
-            "path": f"/api/v1{path}",
-            "headers": encoded_headers,
-        }
-        super().__init__(application, scope)
-
-    async def send_body(self, body, *, is_complete=True):
-        await self.send_input({"type": "http.request", "body": body, "more_body": not is_complete})
-
-    async def receive_response(self):
-        start = await self.receive_output(TIMEOUT_SECONDS)
-        body = await self.receive_output(TIMEOUT_SECONDS)
-        await self.wait(TIMEOUT_SECONDS)
-        return {**start, "json": json.loads(body["body"])}
-
-    async def receive_error(self):
-        response = await self.receive_response()
-        return response["status"], response["json"]["errors"][0]["code"]
 
 
 @pytest.fixture
