@@ -129,6 +129,11 @@ SPECTACULAR_SETTINGS = {
     ],
 }
 
+# Each environment adds the "default" layer, which carries events between processes.
+CHANNEL_LAYERS: dict[str, dict[str, object]] = {
+    "sockets": {"BACKEND": "core.channel_layers.FanOutChannelLayer"}
+}
+
 RATE_LIMITS = {
     name: read_rate(f"RATE_LIMIT_{name.upper()}", default=default)
     for name, default in {

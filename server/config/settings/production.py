@@ -26,11 +26,9 @@ vars().update(read_email_settings())
 DEFAULT_FROM_EMAIL = read_required("EMAIL_FROM", default=f"Chalkline <no-reply@{ALLOWED_HOSTS[0]}>")
 
 REDIS_URL = read_required("REDIS_URL")
-CHANNEL_LAYERS = {
-    "default": {
-        "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-        "CONFIG": {"hosts": [REDIS_URL]},
-    }
+CHANNEL_LAYERS["default"] = {
+    "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
+    "CONFIG": {"hosts": [REDIS_URL]},
 }
 CELERY_BROKER_URL = REDIS_URL
 # A request must not wait for an unresponsive Redis; a periodic task enqueues what was lost.

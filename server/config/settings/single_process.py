@@ -9,7 +9,11 @@ SECRET_KEY = read_required("SECRET_KEY", default="django-insecure-for-developmen
 DATABASES = {"default": read_database(default="postgres:///chalkline")}
 DEFAULT_FROM_EMAIL = "Chalkline <no-reply@example.com>"
 
-CHANNEL_LAYERS = {"default": {"BACKEND": "channels.layers.InMemoryChannelLayer"}}
+CHANNEL_LAYERS["default"] = {
+    "BACKEND": "channels.layers.InMemoryChannelLayer",
+    # The process subscribes once, and by default this layer would drop it after a day.
+    "CONFIG": {"group_expiry": 365 * 24 * 3600},
+}
 CELERY_BROKER_URL = "memory://localhost"
 CELERY_TASK_ALWAYS_EAGER = True
 

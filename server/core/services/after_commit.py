@@ -1,7 +1,6 @@
 """Calls to Redis that follow a commit. Each may be lost: the database holds what matters."""
 
 import logging
-import threading
 import time
 from collections.abc import Callable
 from uuid import UUID
@@ -11,12 +10,12 @@ from django.db import transaction
 
 logger = logging.getLogger(__name__)
 
-# One commit can have hundreds of callbacks. Skipping those that follow a failure means that an
-# unresponsive Redis costs the request one timeout, not one per callback.
+# One commit can have hundreds of callbacks, and one outbox hundreds of requests. Skipping the
+# callbacks that follow a failure keeps an unresponsive Redis from costing a timeout for each.
 SKIP_AFTER_FAILURE_SECONDS = 1.0
 
 
-class CircuitBreaker(threading.local):
+class CircuitBreaker:
     open_until = 0.0
 
 

@@ -9,8 +9,8 @@ class EventRecorder:
     def __init__(self):
         self.messages = []
 
-    async def group_send(self, group_name, message):
-        self.messages.append((group_name, message))
+    async def group_send(self, _, envelope):
+        self.messages += [(group_name, envelope["message"]) for group_name in envelope["groups"]]
 
     def list_events(self, user, event_type=None):
         events = [
