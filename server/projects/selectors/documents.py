@@ -27,17 +27,21 @@ def list_documents(
 ) -> CursorPage:
     """Return a page, newest first. `cursor` is the sequence of the previous page's last item."""
     get_membership(project_id=project_id, user=user)
-    outdated_versions = Document.objects.filter(
-        plan__project_id=project_id, version__lt=F("plan__latest_version")
-    )
-    messages = _select_items(project_id).exclude(document__in=outdated_versions)
+    messages = _select_items(project_id)
     if attachment_type == AttachmentType.MEASUREMENT:
         messages = messages.filter(measurement_link__project_id=project_id)
     elif attachment_type == AttachmentType.PLAN:
         plans = Plan.objects.filter(project_id=project_id)
-        messages = messages.filter(document__in=plans.values("latest_document_id"))
+        # With a subquery instead of literal ids, the planner scans every project's attachments.
+        latest_document_ids = list(plans.values_list("latest_document_id", flat=True))
+        messages = messages.filter(document__in=latest_document_ids)
     elif attachment_type:
         messages = messages.filter(document__project_id=project_id, document__kind=attachment_type)
+    else:
+        outdated_versions = Document.objects.filter(
+            plan__project_id=project_id, version__lt=F("plan__latest_version")
+        )
+        messages = messages.exclude(document__in=outdated_versions)
     if query:
         messages = filter_by_text(messages, query)
     if cursor:

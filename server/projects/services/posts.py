@@ -57,11 +57,11 @@ def commit_post(
 
 def _check_post(key: PostKey, membership: Membership, roles: Collection[Role]) -> PostResult | None:
     """Return the original of a repeated post, raise for a forbidden one, or else return None."""
-    original = Message.objects.filter(
+    originals = Message.objects.filter(
         project_id=key.project_id, sender=key.sender, client_temp_id=key.client_temp_id
-    ).first()
-    if original:
-        return PostResult(original, is_created=False)
+    )
+    if originals.exists():
+        return PostResult(originals.get(), is_created=False)
     require_role(membership, roles)
     require_active(membership.project)
     return None
