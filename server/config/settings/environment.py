@@ -48,7 +48,13 @@ def read_database(*, default: str = "") -> dict[str, Any]:
     database: dict[str, Any] = env.db_url_config(read_required("DATABASE_URL", default=default))
     database["CONN_HEALTH_CHECKS"] = True
     database["OPTIONS"] = {
-        "pool": {"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", 16), "timeout": 10},
+        "pool": {
+            "min_size": 1,
+            "max_size": env.int("DATABASE_POOL_SIZE", 16),
+            "timeout": 10,
+            # The next request starts a new attempt. By default the pool backs off for minutes.
+            "reconnect_timeout": 5,
+        },
         "connect_timeout": 5,
         # JIT compilation takes longer than any query here. The idle timeout releases the project
         # locks of a server that disappeared in the middle of a transaction.
