@@ -7,3 +7,14 @@ export function omitKey<T>(record: Record<string, T>, key: string): Record<strin
   delete result[key];
   return result;
 }
+
+/** Returns the value under `key`, creating and storing it on first use. */
+export function getOrCreate<Value>(
+  map: Map<string, Value>,
+  key: string,
+  createValue: () => Value,
+): Value {
+  const value = map.get(key) ?? createValue();
+  map.set(key, value);
+  return value;
+}

@@ -1,13 +1,21 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getCalendars } from 'expo-localization';
 
+import { getOrCreate } from './collections';
+
 const DAYS_PER_WEEK = 7;
 // A date this close to today cannot be mistaken for another year's.
 const MAX_DAYS_WITHOUT_YEAR = 300;
 const RELATIVE_DAY_NAMES = ['Today', 'Yesterday'];
 
+// Creating a formatter is slow on Hermes, and every row needs one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
 function formatTimestamp(timestamp: string, options: Intl.DateTimeFormatOptions): string {
-  return new Intl.DateTimeFormat(undefined, options).format(new Date(timestamp));
+  // A formatter keeps the time zone that it was created in.
+  const key = JSON.stringify([options, new Date().getTimezoneOffset()]);
+  const formatter = getOrCreate(formatters, key, () => new Intl.DateTimeFormat(undefined, options));
+  return formatter.format(new Date(timestamp));
 }
 
 /** A timestamp ahead of the device clock counts as today. */

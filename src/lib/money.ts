@@ -1,3 +1,5 @@
+import { getOrCreate } from './collections';
+
 // The server stores decimal(12, 2).
 const MAX_INTEGER_DIGITS = 10;
 const FRACTION_DIGITS = 2;
@@ -57,15 +59,23 @@ export function isCreditAmount(amount: string): boolean {
   return amount.startsWith('-');
 }
 
+const formatters = new Map<string, Intl.NumberFormat>();
+
 /** "$240.00", without a sign. */
 export function formatMagnitude(amount: string, currency: string): string {
-  // For display only: a double represents twelve digits exactly enough to print them unchanged.
-  return new Intl.NumberFormat(undefined, {
-    style: 'currency',
+  const formatter = getOrCreate(
+    formatters,
     currency,
-    minimumFractionDigits: FRACTION_DIGITS,
-    maximumFractionDigits: FRACTION_DIGITS,
-  }).format(Math.abs(Number(amount)));
+    () =>
+      new Intl.NumberFormat(undefined, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: FRACTION_DIGITS,
+        maximumFractionDigits: FRACTION_DIGITS,
+      }),
+  );
+  // For display only: a double represents twelve digits exactly enough to print them unchanged.
+  return formatter.format(Math.abs(Number(amount)));
 }
 
 /** "$240.00" or "−$75.00". */

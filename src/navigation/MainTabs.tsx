@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
@@ -14,7 +15,7 @@ import { ProjectsScreen } from '@/screens/projects/ProjectsScreen';
 import { useTheme } from '@/theme/ThemeProvider';
 import { FONT_FAMILIES, TEXT_VARIANTS } from '@/theme/tokens';
 
-const TAB_BAR_HEIGHT = 60;
+const TAB_BAR_ICON_HEIGHT = 44;
 
 const Tabs = createBottomTabNavigator<{ Projects: undefined; Account: undefined }>();
 
@@ -35,6 +36,7 @@ function buildTabIcon(
 export function MainTabs(): ReactNode {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const labelHeight = TEXT_VARIANTS.caption.lineHeight * useWindowDimensions().fontScale;
   const unreadTotal = sumBy(useActivities(), ({ project, unreadCount }) =>
     project.muted ? 0 : unreadCount,
   );
@@ -44,7 +46,7 @@ export function MainTabs(): ReactNode {
         headerShown: false,
         tabBarActiveTintColor: colors.link,
         tabBarInactiveTintColor: colors.textSecondary,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: 2 },
+        tabBarStyle: { height: TAB_BAR_ICON_HEIGHT + labelHeight + bottom, paddingTop: 2 },
         tabBarLabelStyle: { ...TEXT_VARIANTS.caption, fontFamily: FONT_FAMILIES.semibold },
         tabBarBadgeStyle: {
           fontFamily: FONT_FAMILIES.semibold,

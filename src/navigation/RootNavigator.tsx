@@ -2,7 +2,7 @@ import { NavigationContainer, type Theme } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useMemo } from 'react';
 
-import { OverlayHost } from '@/components/ui/OverlayHost';
+import { OverlayHost } from '@/components/ui/Overlay';
 import { useIncomingLinks } from '@/hooks/useIncomingLinks';
 import { SessionContext } from '@/hooks/useSession';
 import { useAuthState } from '@/hooks/useSessionManager';

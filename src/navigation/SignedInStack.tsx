@@ -27,7 +27,8 @@ import { SLIDE_UP_OPTIONS, Stack } from './stack';
 export function SignedInStack(): ReactNode {
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // Going back only from the screen's edge leaves other swipes to replies and viewers.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       layout={({ children, navigation, state }) => (
         <>
           {children}

@@ -11,6 +11,8 @@ export function BubbleButton({ className, ...props }: PressableProps): ReactNode
     <Pressable
       role={props.onPress ? 'button' : undefined}
       onLongPress={openMenu}
+      accessibilityActions={[{ name: 'longpress', label: 'Message options' }]}
+      onAccessibilityAction={openMenu}
       className={clsx('active:opacity-70', className)}
       {...props}
     />

@@ -1,5 +1,10 @@
 import { type ReactNode, type RefObject, useState } from 'react';
-import { type TextInput as NativeTextInput, useWindowDimensions, View } from 'react-native';
+import {
+  Pressable,
+  type TextInput as NativeTextInput,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { useFilePicker } from '@/components/documents/useFilePicker';
 import { IconButton } from '@/components/ui/IconButton';
@@ -45,7 +50,11 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
       )}
       <View className="-mx-1.5 flex-row items-end gap-2">
         <IconButton icon="add" label="Attach" variant="tonal" onPress={() => setIsMenuOpen(true)} />
-        <View className="flex-1 rounded-[22px] bg-surfaceMuted py-2">
+        <Pressable
+          accessible={false}
+          onPress={() => inputRef.current?.focus()}
+          className="flex-1 rounded-[22px] bg-surfaceMuted py-2"
+        >
           <TextInput
             ref={inputRef}
             aria-label="Message"
@@ -55,7 +64,6 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
             onChangeText={setText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            hitSlop={8}
             className="px-4"
             style={{
               paddingVertical: INPUT_VERTICAL_PADDING,
@@ -64,7 +72,7 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
                 2 * INPUT_VERTICAL_PADDING,
             }}
           />
-        </View>
+        </Pressable>
         {characterCount > 0 ? (
           <IconButton
             key="send"

@@ -47,9 +47,10 @@ export function MessageList({ rows, position }: MessageListProps): ReactNode {
     },
     [],
   );
-  const visibleSequence = scroll.isFollowing
-    ? position.timeline?.messages.at(-1)?.sequence
-    : viewedSequence;
+  const visibleSequence =
+    scroll.isFollowing && scroll.isAtEnd
+      ? position.timeline?.messages.at(-1)?.sequence
+      : viewedSequence;
   // What the list shows on its way to a target has not been read.
   useReadTracking(position.scrollTarget ? undefined : visibleSequence);
 

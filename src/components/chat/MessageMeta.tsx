@@ -52,6 +52,7 @@ export function MessageMeta({
       aria-label={isOwn ? `${label}, ${time}` : time}
       accessibilityActions={[{ name: 'activate', label: 'Message options' }]}
       onAccessibilityAction={openMenu}
+      onAccessibilityTap={openMenu}
       className="flex-row items-center gap-1"
     >
       {content}

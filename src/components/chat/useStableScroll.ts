@@ -16,6 +16,8 @@ interface ScrollMetrics {
 
 interface StableScroll {
   isFollowing: boolean;
+  /** As last measured. A list that is following can be behind its end for a moment. */
+  isAtEnd: boolean;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleContentSizeChange: (width: number, height: number) => void;
   handleContainerLayout: (event: LayoutChangeEvent) => void;
@@ -30,6 +32,7 @@ export function useStableScroll(
   { timeline, scrollTarget }: ChatPosition,
 ): StableScroll {
   const [isFollowing, setIsFollowing] = useState(!scrollTarget || scrollTarget.type === 'end');
+  const [isAtEnd, setIsAtEnd] = useState(false);
   const metricsRef = useRef<ScrollMetrics>({
     offset: 0,
     contentHeight: Infinity,
@@ -40,23 +43,31 @@ export function useStableScroll(
 
   function updateMetrics(changes: Partial<ScrollMetrics>): void {
     const metrics = { ...metricsRef.current, ...changes };
-    const isAtEnd =
+    const hasReachedEnd =
       metrics.contentHeight - metrics.offset - metrics.containerHeight <= FOLLOW_DISTANCE;
     // When the content changes size, it is the list that corrects the offset, not the user.
     const hasScrolledUp =
       metrics.offset < metricsRef.current.offset &&
       metrics.contentHeight === metricsRef.current.contentHeight;
     metricsRef.current = metrics;
-    setIsFollowing(!timeline?.hasNewerMessages && (isAtEnd || (shouldFollow && !hasScrolledUp)));
+    setIsAtEnd(hasReachedEnd);
+    setIsFollowing(
+      !timeline?.hasNewerMessages && (hasReachedEnd || (shouldFollow && !hasScrolledUp)),
+    );
   }
 
   function scrollToEnd(): void {
-    listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    const sendCommand = (): void =>
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    sendCommand();
+    // Android runs a command before it mounts the same frame's views, so it can miss a new row.
+    requestAnimationFrame(() => requestAnimationFrame(sendCommand));
   }
 
   // A height of zero means that the screen is hidden, and says nothing about the list.
   return {
     isFollowing,
+    isAtEnd,
     handleScroll: ({ nativeEvent: { contentOffset, contentSize } }) => {
       updateMetrics({ offset: contentOffset.y, contentHeight: contentSize.height });
     },
@@ -66,17 +77,21 @@ export function useStableScroll(
       if (shouldFollow) scrollToEnd();
     },
     handleContainerLayout: ({ nativeEvent: { layout } }) => {
-      if (layout.height === 0) return;
+      const list = listRef.current;
+      if (!list || layout.height === 0) return;
+      // A list that grows stays at its end by itself, and scrolling it would stop a fling.
+      const hasGrown = layout.height > (metricsRef.current.containerHeight || Infinity);
       // A banner that appears or disappears above the list moves its top edge.
       const shift = layout.y - (containerTopRef.current ?? layout.y);
       containerTopRef.current = layout.y;
       updateMetrics({ containerHeight: layout.height });
-      if (shouldFollow) scrollToEnd();
-      else if (shift !== 0)
-        listRef.current?.scrollToOffset({
-          offset: metricsRef.current.offset + shift,
+      if (shouldFollow && !hasGrown) scrollToEnd();
+      if (!shouldFollow && shift !== 0) {
+        list.scrollToOffset({
+          offset: list.getAbsoluteLastScrollOffset() + shift,
           animated: false,
         });
+      }
     },
   };
 }

@@ -48,6 +48,7 @@ function GalleryItem({ image, viewport }: { image: GalleryImage; viewport: Size 
         contentFit="contain"
         // Keeps the full resolution for zooming.
         allowDownscaling={false}
+        cachePolicy="none"
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       />
     </View>
@@ -65,6 +66,12 @@ export function ImageGallery({ images, index, onIndexChange }: ImageGalleryProps
   const galleryRef = useRef<GalleryRefType>(null);
   const displayedIndexRef = useRef(index);
   const [viewport, setViewport] = useState<Size | null>(null);
+
+  // The gallery keeps calling the `onIndexChange` of its first render.
+  const onIndexChangeRef = useRef(onIndexChange);
+  useEffect(() => {
+    onIndexChangeRef.current = onIndexChange;
+  });
 
   useEffect(() => {
     if (index !== displayedIndexRef.current) galleryRef.current?.setIndex(index);
@@ -85,11 +92,12 @@ export function ImageGallery({ images, index, onIndexChange }: ImageGalleryProps
           keyExtractor={(image) => image.file.path}
           renderItem={(image) => <GalleryItem image={image} viewport={viewport} />}
           initialIndex={index}
+          tapOnEdgeToItem={false}
           maxScale={MAX_ZOOM_SCALE}
           windowSize={MOUNTED_IMAGE_COUNT}
           onIndexChange={(nextIndex) => {
             displayedIndexRef.current = nextIndex;
-            onIndexChange(nextIndex);
+            onIndexChangeRef.current(nextIndex);
           }}
         />
       )}

@@ -29,7 +29,7 @@ export function ThumbnailButton({
         isSelected ? 'border-link' : 'border-border opacity-60',
       )}
     >
-      {uri && <FillImage uri={uri} />}
+      {uri && <FillImage uri={uri} enforceEarlyResizing />}
     </Pressable>
   );
 }

@@ -1,7 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '@/hooks/useAction';
@@ -9,6 +9,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 import { Button } from './Button';
 import { ErrorNotice } from './ErrorNotice';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 const MARGIN = 20;
@@ -42,6 +43,7 @@ export function ConfirmDialog({
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const scrollViewRef = useRef<ScrollView>(null);
   const [errorMessage, setErrorMessage] = useState<string>();
   const confirmation = useAction(
     async () => {
@@ -52,8 +54,13 @@ export function ConfirmDialog({
     { showError: setErrorMessage },
   );
 
+  /** A text field or an error comes last, where a small screen would hide it. */
+  function revealLastRow(): void {
+    if (keyboardHeight > 0 || errorMessage) scrollViewRef.current?.scrollToEnd();
+  }
+
   return (
-    <Portal>
+    <Overlay>
       <Dialog
         visible
         onDismiss={onClose}
@@ -65,10 +72,16 @@ export function ConfirmDialog({
           marginHorizontal: MARGIN,
           marginTop: 0,
           marginBottom: keyboardHeight,
-          maxHeight: height - top - bottom - keyboardHeight - MARGIN,
+          maxHeight: height - top - Math.max(bottom, keyboardHeight) - MARGIN,
         }}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5">
+        <ScrollView
+          ref={scrollViewRef}
+          onLayout={revealLastRow}
+          onContentSizeChange={revealLastRow}
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="gap-3 px-5"
+        >
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -87,6 +100,6 @@ export function ConfirmDialog({
           <Button label={cancelLabel} variant="secondary" onPress={onClose} />
         </View>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }

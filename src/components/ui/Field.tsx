@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -17,6 +19,7 @@ export function Field({
   hint,
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       {!!label && (
@@ -26,7 +29,7 @@ export function Field({
       )}
       {children}
       {!!error && (
-        <Text role="alert" aria-live="polite" variant="secondary" color="error">
+        <Text role="alert" variant="secondary" color="error">
           {error}
         </Text>
       )}

@@ -21,7 +21,6 @@ export function Notice({ tone, icon, children }: NoticeProps): ReactNode {
     <View
       accessible
       role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
       className="flex-row items-center gap-3 rounded-button px-3.5 py-3"
       style={{ backgroundColor: colors[container] }}
     >

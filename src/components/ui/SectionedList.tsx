@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CardSegment } from './CardSegment';
@@ -76,6 +76,7 @@ export function SectionedList<Item>({
       // A new first item must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
       onEndReached={() => {
         if (paging.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError) {
           void paging.fetchNextPage();

@@ -5,10 +5,11 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme/ThemeProvider';
+
+import { Overlay } from './Overlay';
 
 function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
   const { colors } = useTheme();
@@ -44,7 +45,7 @@ export function Sheet({ onClose, children }: SheetProps): ReactNode {
   }, []);
 
   return (
-    <Portal>
+    <Overlay>
       <BottomSheet
         ref={sheetRef}
         // Otherwise VoiceOver treats the sheet as one element and cannot reach its buttons.
@@ -64,6 +65,6 @@ export function Sheet({ onClose, children }: SheetProps): ReactNode {
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-    </Portal>
+    </Overlay>
   );
 }

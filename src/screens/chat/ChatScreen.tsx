@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { type TextInput, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PendingDecisionBanner } from '@/components/changeOrders/PendingDecisionBanner';
@@ -41,7 +41,9 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactNod
       },
       startReply: (replyToId) => {
         updateDraft(stores.drafts, projectId, { replyToId });
-        inputRef.current?.focus();
+        // Android's back button hides the keyboard but leaves the input focused.
+        if (inputRef.current?.isFocused()) KeyboardController.setFocusTo('current');
+        else inputRef.current?.focus();
       },
       showMessage: (sequence) => setScrollTarget({ type: 'message', sequence }),
     }),

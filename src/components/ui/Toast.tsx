@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 import { useStore } from 'zustand';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { hideToast, toastStore } from '@/store/toastStore';
 
 const TOAST_DURATION_MS = 4_000;
 // Clears the tab bar, the composer and a footer button.
-const TOAST_BOTTOM_OFFSET = 72;
+const TOAST_BOTTOM_OFFSET = 80;
 
-function Toast(): ReactNode {
+export function Toast(): ReactNode {
   const { id, text, isVisible } = useStore(toastStore);
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  useAnnouncement(isVisible ? text : null);
   return (
     <View className="pointer-events-none absolute inset-0">
       <Snackbar
@@ -26,15 +28,5 @@ function Toast(): ReactNode {
         {text}
       </Snackbar>
     </View>
-  );
-}
-
-/** Draws dialogs, sheets and toasts above `children`. They see only the contexts above this host. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <>
-      <Portal.Host>{children}</Portal.Host>
-      <Toast />
-    </>
   );
 }
