@@ -4,6 +4,8 @@ import asyncio
 import logging
 import time
 from collections.abc import Awaitable, Callable
+from functools import cache
+from ssl import SSLContext
 from typing import TypeVar
 
 import httpx2
@@ -28,6 +30,12 @@ def get_redirect_uri() -> str:
     return build_public_url("measurement-callback")
 
 
+@cache
+def get_ssl_context() -> SSLContext:
+    """Each client would otherwise load the certificate authorities again, which takes 30 ms."""
+    return httpx2.create_ssl_context()
+
+
 def build_client() -> AsyncOAuth2Client:
     return AsyncOAuth2Client(
         client_id=settings.MEASUREMENT_PROVIDER["client_id"],
@@ -35,6 +43,7 @@ def build_client() -> AsyncOAuth2Client:
         scope=settings.MEASUREMENT_PROVIDER["scope"] or None,
         redirect_uri=get_redirect_uri(),
         code_challenge_method="S256",
+        verify=get_ssl_context(),
         limits=httpx2.Limits(max_connections=MAX_CONCURRENT_REQUESTS),
         # httpx2's timeouts apply to each read, so `call_provider` sets an overall one instead.
         timeout=None,

@@ -1,7 +1,9 @@
+from django.contrib.postgres.aggregates import ArrayAgg
 from django.db import transaction
 
 from accounts.models import User
 from accounts.services.users import lock_user
+from projects.models import Membership
 from projects.serializers.events import EventType
 from projects.services.events import publish_project_event
 
@@ -19,5 +21,13 @@ def update_profile(*, user: User, changes: dict[str, object]) -> User:
 
 def publish_profile_changed(user: User) -> None:
     # Projects that the user has left are included, because old messages there show the name.
-    for project_id in user.memberships.values_list("project_id", flat=True):
-        publish_project_event(EventType.PROJECT_UPDATED, project_id=project_id)
+    recipients_by_project = (
+        Membership.objects.current()
+        .filter(project__in=user.memberships.values("project_id"))
+        .values("project_id")
+        .annotate(user_ids=ArrayAgg("user_id"))
+    )
+    for project_id, user_ids in recipients_by_project.values_list("project_id", "user_ids"):
+        publish_project_event(
+            EventType.PROJECT_UPDATED, project_id=project_id, recipient_ids=user_ids
+        )
