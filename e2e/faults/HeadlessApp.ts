@@ -3,6 +3,7 @@ import type { Session } from '@/session/createSession';
 import { SessionManager } from '@/session/SessionManager';
 import type { OutboxItem } from '@/store/outboxItem';
 import type { SyncStatus } from '@/store/stores';
+import type { Timeline } from '@/store/timeline';
 import type { SyncServices } from '@/sync/context';
 import { createNodeServices, getSession } from '@dev/production/nodeServices';
 import { LOOPBACK_HOST } from '@dev/scripts/backend';
@@ -42,12 +43,12 @@ export class HeadlessApp {
     return this.session.stores.syncStatus.getState();
   }
 
-  get messages(): Message[] {
-    return this.session.stores.timelines.getEntry(this.projectId)?.messages ?? [];
+  get timeline(): Timeline | undefined {
+    return this.session.stores.timelines.getEntry(this.projectId);
   }
 
-  get revision(): number {
-    return this.session.stores.timelines.getEntry(this.projectId)?.revision ?? 0;
+  get messages(): Message[] {
+    return this.timeline?.messages ?? [];
   }
 
   get outboxItems(): OutboxItem[] {
@@ -70,11 +71,8 @@ export class HeadlessApp {
     failedItems.forEach((item) => this.session.sync.outbox.retryItem(item));
   }
 
-  async loadOlderMessages(): Promise<void> {
-    const { stores, sync } = this.session;
-    while (stores.timelines.getEntry(this.projectId)?.hasOlderMessages) {
-      await sync.timelines.loadAdjacentPage(this.projectId, 'older');
-    }
+  loadOlderPage(): Promise<void> {
+    return this.session.sync.timelines.loadAdjacentPage(this.projectId, 'older');
   }
 
   close(): void {

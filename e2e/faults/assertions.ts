@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 
 import { waitUntil } from '@dev/production/waitUntil';
 
-import { selectMessageRows, toMessageRow } from './database';
+import { type MessageRow, selectMessageRows, toMessageRow } from './database';
 import type { FakeSmtpServer } from './FakeSmtpServer';
 import type { HeadlessApp } from './HeadlessApp';
 
@@ -34,11 +34,15 @@ export async function assertEmailsSent(client: HeadlessApp, server: FakeSmtpServ
 }
 
 export async function assertTimelineEqualsDatabase(app: HeadlessApp): Promise<void> {
-  const rows = await selectMessageRows(app.projectId);
-  const revision = Math.max(...rows.map((row) => row.revision));
-  await waitUntil(`the timeline is at revision ${revision}`, () => app.revision === revision);
-  // An app that has missed more than 200 changes starts over from the newest page.
-  await app.loadOlderMessages();
+  let rows: MessageRow[] = [];
+  // The rows are read each time, because a preview that was rendered twice adds a late revision.
+  await waitUntil("the timeline is complete and at the database's revision", async () => {
+    // An app that has missed more than 200 changes starts over from the newest page.
+    if (app.timeline?.hasOlderMessages) await app.loadOlderPage();
+    rows = await selectMessageRows(app.projectId);
+    const revision = Math.max(...rows.map((row) => row.revision));
+    return app.timeline?.revision === revision && !app.timeline.hasOlderMessages;
+  });
   assert.deepEqual(app.messages.map(toMessageRow), rows);
 }
 

@@ -40,7 +40,7 @@ async function startApp(
   const proxy = await TcpProxy.start({ host: LOOPBACK_HOST, port: addresses.apiPort });
   const app = new HeadlessApp(proxy, projectId, account);
   await app.signIn();
-  await waitUntil('the app has synced', () => app.syncStatus.isSocketOpen && app.revision > 0);
+  await waitUntil('the app has synced', () => app.syncStatus.isSocketOpen && !!app.timeline);
   return app;
 }
 
