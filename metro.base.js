@@ -6,8 +6,10 @@ const { withNativeWind } = require('nativewind/metro');
 exports.createMetroConfig = (projectRoot) => {
   const config = getSentryExpoConfig(projectRoot, { includeWebReplay: false });
   config.watchFolders = [__dirname];
-  // The server's virtual environment holds tens of thousands of files that Metro would index.
-  config.resolver.blockList = [/[\\/]server[\\/]\.venv[\\/]/].concat(config.resolver.blockList);
+  // Metro would otherwise index the server's packages, and refresh the app on every upload.
+  config.resolver.blockList = [/[\\/]server[\\/](\.venv|media)[\\/]/].concat(
+    config.resolver.blockList,
+  );
 
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),

@@ -38,6 +38,22 @@ test('acceptance 7: a team member cannot approve', async ({ job, openJobChat }) 
   expect(response.status).toBe(403);
 });
 
+test('a dialog ignores a tap that lands as it appears', async ({ job, openJobChat }) => {
+  await job.owner.postChangeOrder(job.project, TERMS);
+  const phone = await openJobChat(job.client);
+  await phone.getButton('Approve').click({ trial: true });
+  await phone.page.clock.pauseAt(Date.now() + 1_000);
+  await phone.pressButton('Approve');
+
+  await phone.getButton('Approve +$240.00').click({ force: true });
+  await phone.page.clock.resume();
+  await phone.pressButton('Cancel');
+
+  expect((await job.owner.getLatestMessages(job.project)).at(-1)?.changeOrder?.state).toBe(
+    'pending',
+  );
+});
+
 test('the client rejects from the reminder bar, with a reason', async ({ job, openJobChat }) => {
   await job.owner.postChangeOrder(job.project, TERMS);
   const ownerPhone = await openJobChat(job.owner);

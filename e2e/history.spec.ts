@@ -32,6 +32,26 @@ test('only the messages on screen are marked read', async ({ job, openJobChat })
   await expect(phone.getText('Note 40')).toBeInViewport();
 });
 
+test('messages missed offline open at their first one, not at the bottom', async ({
+  job,
+  openApp,
+}) => {
+  const phone = await openApp();
+  // Chromium's offline mode only delays the frames of an open socket.
+  await phone.page.routeWebSocket('**/ws', (socket) => socket.close());
+  await phone.page.reload();
+  await phone.signIn(job.owner);
+  await phone.openChat(job.project.name);
+  await phone.getText('Dana Smith joined as a client').waitFor();
+  await phone.setNetwork('offline');
+  await job.member.postNotes(job.project, 40);
+
+  await phone.setNetwork('online');
+
+  await expect(phone.page.getByRole('img', { name: /^2\d unread$/ })).toBeVisible();
+  await expect(phone.getText('Note 1')).toBeInViewport();
+});
+
 test('a quote leads to its original, however old', async ({ job, openJobChat }) => {
   const original = await job.owner.postText(job.project, 'Which grout?');
   await job.owner.postNotes(job.project, 110);

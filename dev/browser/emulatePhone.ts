@@ -12,8 +12,9 @@ export function emulatePhone(): void {
   style.textContent = PHONE_CSS;
   document.head.append(style);
 
-  // On a phone, tapping a button leaves the focus in the text input.
+  // On a phone, tapping a button or a message leaves the focus in the text input.
   document.addEventListener('mousedown', (event) => {
-    if (event.target instanceof Element && event.target.closest('button')) event.preventDefault();
+    if (event.target instanceof Element && event.target.closest('button, [role=listitem]'))
+      event.preventDefault();
   });
 }

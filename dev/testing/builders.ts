@@ -153,6 +153,7 @@ export function buildOutboxItem(fields: Partial<OutboxItem> = {}): OutboxItem {
     clientTempId: createId('temp'),
     projectId: PROJECT_ID,
     queueIndex: 1,
+    afterSequence: 0,
     createdAt: new Date().toISOString(),
     post: { type: 'text', body: 'On my way' },
     attachment: null,

@@ -38,7 +38,7 @@ const ERROR_CODE_TEXTS: Partial<Record<ErrorCode, string>> = {
   plan_type_unsupported: 'A plan must be a PDF or an image.',
   photo_invalid: "This photo can't be read.",
 
-  change_order_not_pending: 'This change order has already been settled.',
+  change_order_not_pending: 'This change order was already answered or withdrawn.',
   currency_mismatch: "This project's change orders use a different currency.",
 
   measurement_not_configured: "Measurement projects aren't set up on this server.",
@@ -60,6 +60,8 @@ export function describeError(error: unknown): string {
     return "Can't reach Chalkline. Check your signal and try again.";
   }
   if (!(error instanceof ApiError)) return GENERIC_TEXT;
+  // A download reports only its status.
+  if (error.status === 404) return describeErrorCode(error.code ?? 'not_found');
   if (error.status !== 429) return describeErrorCode(error.code);
 
   const minuteCount = Math.ceil((error.retryAfterMs ?? 1) / 60_000);

@@ -43,3 +43,9 @@ test.each([
 ])('the problem of a file of %i bytes is %j', (sizeBytes, expectedProblem) => {
   expect(findFileProblem(buildPickedFile({ sizeBytes }))).toBe(expectedProblem);
 });
+
+test('treats text of only invisible characters as blank', () => {
+  const rule = buildRequiredTextRule({ maxLength: 80 }, 'Enter a name.');
+
+  expect(rule.safeParse('\u200B \0').error?.issues[0]?.message).toBe('Enter a name.');
+});

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { countCharacters, formatCount } from '@/lib/text';
+import { cleanText, countCharacters, formatCount } from '@/lib/text';
 import type { PickedFile } from '@/services/types';
 
 import { describeErrorCode } from './errorText';
@@ -21,11 +21,11 @@ function limitLength(rule: TextRule, { maxLength }: LengthLimit): TextRule {
 }
 
 export function buildOptionalTextRule(limit: LengthLimit): TextRule {
-  return limitLength(z.string().trim(), limit);
+  return limitLength(z.string().transform(cleanText), limit);
 }
 
 export function buildRequiredTextRule(limit: LengthLimit, blankMessage: string): TextRule {
-  return limitLength(z.string().trim().min(1, blankMessage), limit);
+  return buildOptionalTextRule(limit).refine((text) => text !== '', blankMessage);
 }
 
 const { email, password, displayName, companyName } = LIMITS.SignUpRequest;

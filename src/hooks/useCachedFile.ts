@@ -8,7 +8,8 @@ import { useSession } from './useSession';
 export interface CachedFileState {
   /** Set once the file is on the device. */
   uri: string | undefined;
-  hasFailed: boolean;
+  /** Why the last download failed, if it did. */
+  error: unknown;
 }
 
 /** Downloads `file` unless it is cached. A failed download is repeated after each full sync. */
@@ -16,25 +17,25 @@ export function useCachedFile(file: RemoteFile | undefined): CachedFileState {
   const { services, stores, sync, handleBackgroundError } = useSession();
   const { path, urlPath } = file ?? {};
   const isCached = useEntry(stores.cachedFiles, path) !== undefined;
-  const [failedPath, setFailedPath] = useState<string | null>(null);
+  const [failure, setFailure] = useState<{ path: string; error: unknown } | null>(null);
 
   useEffect(() => {
     if (!path || !urlPath) return;
     const fetchFile = (): void => {
       sync.fileCache.fetchFile({ path, urlPath }).catch((error) => {
-        setFailedPath(path);
+        setFailure({ path, error });
         handleBackgroundError(error);
       });
     };
     fetchFile();
     return sync.fullSync.projectListRefreshed.subscribe(() => {
-      setFailedPath(null);
+      setFailure(null);
       fetchFile();
     });
   }, [path, urlPath, isCached, sync, handleBackgroundError]);
 
   return {
     uri: path && isCached ? services.fileStore.getUri(path) : undefined,
-    hasFailed: !isCached && failedPath === path,
+    error: failure?.path === path ? failure?.error : undefined,
   };
 }

@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { hasRowsAround, type UnreadRange } from '@/store/chatRows';
 import { selectActivity } from '@/store/projectActivity';
+import type { Stores } from '@/store/stores';
 import type { Timeline } from '@/store/timeline';
 import { showToast } from '@/store/toastStore';
 
@@ -18,13 +19,17 @@ export interface ChatPosition {
   /** Where the list must scroll once its rows include that place. The list then clears it. */
   scrollTarget: ScrollTarget | null;
   setScrollTarget: (target: ScrollTarget | null) => void;
+  /** Moves the divider to what is unread now, and scrolls there. */
+  showFirstUnread: () => void;
 }
 
-function getInitialTarget(
-  anchorSequence: number | undefined,
-  unreadRange: UnreadRange | null,
-): ScrollTarget | null {
-  if (anchorSequence !== undefined) return { type: 'message', sequence: anchorSequence };
+function selectUnreadRange(stores: Stores, projectId: string): UnreadRange | null {
+  const project = stores.projects.getEntry(projectId);
+  const activity = project && selectActivity(stores, project);
+  return activity?.unreadCount ? activity : null;
+}
+
+function getUnreadTarget(unreadRange: UnreadRange | null): ScrollTarget | null {
   return unreadRange && { type: 'firstUnread', sequence: unreadRange.readSequence + 1 };
 }
 
@@ -35,14 +40,17 @@ export function useChatPosition(anchorSequence: number | undefined): ChatPositio
   const latestTimeline = useEntry(stores.timelines, projectId);
   const jumpTimeline = useEntry(stores.jumpTimelines, projectId);
 
-  const [unreadRange] = useState(() => {
-    const project = stores.projects.getEntry(projectId);
-    const activity = project && selectActivity(stores, project);
-    return activity?.unreadCount ? activity : null;
-  });
-  const [scrollTarget, setScrollTarget] = useState(() =>
-    getInitialTarget(anchorSequence, unreadRange),
+  const [unreadRange, setUnreadRange] = useState(() => selectUnreadRange(stores, projectId));
+  const [scrollTarget, setScrollTarget] = useState<ScrollTarget | null>(
+    anchorSequence === undefined
+      ? getUnreadTarget(unreadRange)
+      : { type: 'message', sequence: anchorSequence },
   );
+  const showFirstUnread = useCallback(() => {
+    const currentRange = selectUnreadRange(stores, projectId);
+    setUnreadRange(currentRange);
+    setScrollTarget(getUnreadTarget(currentRange));
+  }, [stores, projectId]);
 
   const timeline = jumpTimeline ?? latestTimeline;
   const isTargetMissing =
@@ -87,5 +95,5 @@ export function useChatPosition(anchorSequence: number | undefined): ChatPositio
 
   useEffect(() => () => sync.timelines.closeJumpTimeline(projectId), [projectId, sync]);
 
-  return { timeline, unreadRange, scrollTarget, setScrollTarget };
+  return { timeline, unreadRange, scrollTarget, setScrollTarget, showFirstUnread };
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@/api/limits';
-import { countCharacters } from '@/lib/text';
+import { cleanText, countCharacters } from '@/lib/text';
 import { playHaptic } from '@/services/haptics';
 import { updateDraft } from '@/store/drafts';
 
@@ -27,7 +27,11 @@ export function useComposer(): ComposerState {
 
   const sending = useAction(async (sentText: string) => {
     playHaptic('send');
-    await sync.outbox.enqueuePost(projectId, { type: 'text', body: sentText.trim(), replyToId });
+    await sync.outbox.enqueuePost(projectId, {
+      type: 'text',
+      body: cleanText(sentText),
+      replyToId,
+    });
     // Keeps whatever was typed while the message was being stored.
     const remainingText = stores.drafts.getEntry(projectId)?.text.replace(sentText, '') ?? '';
     updateDraft(stores.drafts, projectId, { text: remainingText, replyToId: undefined });
@@ -35,7 +39,7 @@ export function useComposer(): ComposerState {
 
   return {
     text,
-    characterCount: countCharacters(text.trim()),
+    characterCount: countCharacters(cleanText(text)),
     replyToId,
     setText: (nextText) => {
       updateDraft(stores.drafts, projectId, { text: nextText });

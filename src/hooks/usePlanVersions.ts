@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { hasStatus } from '@/api/errors';
 import { buildPlanVersionsQuery } from '@/api/queries';
 import type { Document } from '@/api/types';
 
@@ -24,6 +25,8 @@ export function usePlanVersions(document: Document): {
     buildPlanVersionsQuery(api, projectId, (latestPlan?.document ?? document).id),
   );
   const messages = useEntry(stores.timelines, projectId)?.messages ?? [];
+
+  if (hasStatus(query.error, 404)) return { versions: [], query };
 
   const versions = new Map<string, PlanVersion>();
   for (const post of query.data ?? [{ document, body: '' }, latestPlan, ...messages]) {

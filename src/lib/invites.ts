@@ -1,8 +1,9 @@
 export const INVITE_CODE_LENGTH = 6;
 
-/** Accepts a code as people type or paste it: in any case, with spaces or dashes. */
+/** Accepts a code as people type or paste it: in any case, with dashes, or in its message. */
 export function normalizeInviteCode(input: string): string {
-  return input
+  const code = input.match(/code:\s*(\S+)/i)?.[1] ?? input;
+  return code
     .normalize('NFKC')
     .replace(/[^a-z0-9]/gi, '')
     .toUpperCase();

@@ -28,3 +28,10 @@ test('the segments add up to the text', () => {
       .join(''),
   ).toBe(text);
 });
+
+test.each([
+  ['5035550142', 'tel:5035550142'],
+  ['07700 900123', 'tel:07700900123'],
+])('links the national number %s', (text, url) => {
+  expect(splitByLinks(text)).toEqual([{ text, url }]);
+});

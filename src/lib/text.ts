@@ -3,6 +3,11 @@ export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
 
+/** Trims typed or pasted text, and drops the NULs and zero-width spaces that come from PDFs. */
+export function cleanText(text: string): string {
+  return text.replace(/[\0\u200B]/g, '').trim();
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }

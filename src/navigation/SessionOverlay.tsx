@@ -9,6 +9,7 @@ import { NotificationBanner } from '@/components/account/NotificationBanner';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { useSession } from '@/hooks/useSession';
 import { useAuthState, useSessionManager } from '@/hooks/useSessionManager';
+import { formatCount } from '@/lib/text';
 import { showToast } from '@/store/toastStore';
 
 import { getRouteProjectId } from './getRouteProjectId';
@@ -48,13 +49,19 @@ export function SessionOverlay({ navigation, routes }: SessionOverlayProps): Rea
 
   useEffect(
     () =>
-      sync.projects.projectRemoved.subscribe((projectId) => {
+      sync.projectErased.subscribe(({ projectId, unsentCount }) => {
         const otherRoutes = routes.filter((route) => getRouteProjectId(route) !== projectId);
-        if (otherRoutes.length === routes.length) return;
-        navigation.dispatch((state) =>
-          CommonActions.reset({ ...state, routes: otherRoutes, index: otherRoutes.length - 1 }),
-        );
-        showToast('This project was deleted, or you were removed from it.');
+        if (otherRoutes.length < routes.length) {
+          navigation.dispatch((state) =>
+            CommonActions.reset({ ...state, routes: otherRoutes, index: otherRoutes.length - 1 }),
+          );
+          showToast('This project was deleted, or you were removed from it.');
+        }
+        if (unsentCount > 0) {
+          showToast(
+            `${formatCount(unsentCount, 'message')} couldn't be sent: you're no longer in that project.`,
+          );
+        }
       }),
     [navigation, routes, sync],
   );

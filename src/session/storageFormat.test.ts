@@ -5,7 +5,7 @@ import {
   buildPlansQuery,
 } from '@/api/queries';
 import { selectActivities } from '@/store/projectActivity';
-import { selectCurrentPlanFiles } from '@/sync/files/selectCurrentPlanFiles';
+import { selectCurrentPlanFiles } from '@/sync/files/prefetchedFiles';
 import { PROJECT_ID } from '@dev/testing/builders';
 import { TestDevice } from '@dev/testing/TestDevice';
 

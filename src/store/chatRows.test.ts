@@ -66,13 +66,34 @@ test('puts the divider above the first unread message of someone else', () => {
 });
 
 test('puts queued items last, whatever the device clock says', () => {
-  const outboxItems = [buildOutboxItem({ createdAt: '2025-01-01T09:00' })];
+  const outboxItems = [buildOutboxItem({ createdAt: '2025-01-01T09:00', afterSequence: 1 })];
 
   expect(getRowTypes({ timeline: buildTimeline([1]), outboxItems })).toEqual([
     'day',
     'message',
     'outboxItem',
   ]);
+});
+
+test.each([
+  { state: 'sending', senderId: CLIENT.id, expectedType: 'message' },
+  { state: 'sending', senderId: OWNER.id, expectedType: 'outboxItem' },
+  { state: 'failed', senderId: OWNER.id, expectedType: 'message' },
+] as const)(
+  'ends with the $expectedType when $senderId posts after a $state item',
+  ({ state, senderId, expectedType }) => {
+    const timeline = buildTimeline([], { messages: [buildMessage({ sequence: 1, senderId })] });
+    const outboxItems = [buildOutboxItem({ state, afterSequence: 0 })];
+
+    expect(getRowTypes({ timeline, outboxItems }).at(-1)).toBe(expectedType);
+  },
+);
+
+test('shows a failed item that is older than every loaded message', () => {
+  const timeline = buildTimeline([8, 9], { hasOlderMessages: true });
+  const outboxItems = [buildOutboxItem({ state: 'failed', afterSequence: 2 })];
+
+  expect(getRowTypes({ timeline, outboxItems })).toEqual(['outboxItem', 'message']);
 });
 
 test('omits queued items from a timeline that has newer messages', () => {

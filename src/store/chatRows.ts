@@ -1,7 +1,7 @@
 import type { Message, SystemEvent } from '@/api/types';
 
 import type { OutboxItem } from './outboxItem';
-import { coversSequence, type Timeline } from './timeline';
+import { coversSequence, selectIncomingMessages, type Timeline } from './timeline';
 
 // Messages of one sender that are closer together than this read as one thought.
 const GROUP_WINDOW_MS = 3 * 60_000;
@@ -53,7 +53,29 @@ class RowBuilder {
   private latestDayStartMs = 0;
   private group: { senderId: string | null; timeMs: number; lastRow: GroupPosition } | null = null;
 
-  addStandaloneRow(row: ChatRow): void {
+  addMessage(message: Message): void {
+    const { id, senderId, clientTempId, sentAt, systemEvent } = message;
+    this.addDaySeparator(sentAt);
+    if (systemEvent)
+      this.addStandaloneRow({ type: 'system', key: id, message, event: systemEvent });
+    else
+      this.addEntry(
+        { type: 'message', message },
+        { senderId, clientTempId: clientTempId ?? id, sentAt },
+      );
+  }
+
+  addOutboxItem(item: OutboxItem, senderId: string): void {
+    const { clientTempId, createdAt: sentAt } = item;
+    this.addEntry({ type: 'outboxItem', item }, { senderId, clientTempId, sentAt });
+  }
+
+  addUnreadDivider(firstUnreadMessage: Message, { unreadCount }: UnreadRange): void {
+    this.addDaySeparator(firstUnreadMessage.sentAt);
+    this.addStandaloneRow({ type: 'unreadDivider', key: 'unread', unreadCount });
+  }
+
+  private addStandaloneRow(row: ChatRow): void {
     this.rows.push(row);
     this.group = null;
   }
@@ -65,19 +87,14 @@ class RowBuilder {
     this.addStandaloneRow({ type: 'day', key: `day/${dayStartMs}`, timestamp });
   }
 
-  addEntry(
+  private addEntry(
     entry: ChatEntry,
-    source: { senderId: string | null; tempId: string; timestamp: string },
+    { senderId, clientTempId, sentAt }: Pick<Message, 'senderId' | 'clientTempId' | 'sentAt'>,
   ): void {
-    const { senderId, tempId, timestamp } = source;
-    const timeMs = Date.parse(timestamp);
+    const timeMs = Date.parse(sentAt);
     // An item and the message that confirms it share a key, so that the row stays in place.
-    const row = {
-      ...entry,
-      key: `${senderId}/${tempId}`,
-      isFirstInGroup: true,
-      isLastInGroup: true,
-    };
+    const key = `${senderId}/${clientTempId}`;
+    const row = { ...entry, key, isFirstInGroup: true, isLastInGroup: true };
     if (this.group?.senderId === senderId && timeMs - this.group.timeMs < GROUP_WINDOW_MS) {
       this.group.lastRow.isLastInGroup = false;
       row.isFirstInGroup = false;
@@ -87,6 +104,17 @@ class RowBuilder {
   }
 }
 
+/**
+ * Later messages go below an unsent item, which would otherwise keep them off the screen. The
+ * user's own stay above an item that is still sending, since they were ahead of it in the queue.
+ */
+function isAboveMessage(item: OutboxItem, message: Message, userId: string): boolean {
+  return (
+    message.sequence > item.afterSequence &&
+    (item.state === 'failed' || message.senderId !== userId)
+  );
+}
+
 export function buildChatRows({
   timeline,
   outboxItems,
@@ -94,44 +122,33 @@ export function buildChatRows({
   unreadRange,
 }: ChatRowSources): ChatRow[] {
   const messages = timeline?.messages ?? [];
-  const firstUnreadMessage =
+  const [firstUnreadMessage] =
     unreadRange && hasRowsAround(timeline, unreadRange.readSequence + 1)
-      ? messages.find(
-          ({ sequence, senderId }) => sequence > unreadRange.readSequence && senderId !== userId,
-        )
-      : undefined;
+      ? selectIncomingMessages(timeline, { afterSequence: unreadRange.readSequence, userId })
+      : [];
+  const remainingItems = new Set(timeline?.hasNewerMessages ? [] : outboxItems);
 
   const builder = new RowBuilder();
   for (const message of messages) {
-    const { id, senderId, clientTempId, sentAt, systemEvent } = message;
-    builder.addDaySeparator(sentAt);
-    if (unreadRange && message === firstUnreadMessage) {
-      builder.addStandaloneRow({
-        type: 'unreadDivider',
-        key: 'unread',
-        unreadCount: unreadRange.unreadCount,
-      });
-    }
-    if (systemEvent) {
-      builder.addStandaloneRow({ type: 'system', key: id, message, event: systemEvent });
-    } else {
-      builder.addEntry(
-        { type: 'message', message },
-        { senderId, tempId: clientTempId ?? id, timestamp: sentAt },
-      );
-    }
     // The oldest loaded message has no row yet: its name and day separator depend on the message
     // before it, and changing them when that page arrives would move the list.
-    if (timeline?.hasOlderMessages && message === messages[0]) builder.rows = [];
+    if (timeline?.hasOlderMessages && message === messages[0]) {
+      builder.addMessage(message);
+      builder.rows = [];
+      continue;
+    }
+    for (const item of remainingItems) {
+      if (!isAboveMessage(item, message, userId)) continue;
+      builder.addOutboxItem(item, userId);
+      remainingItems.delete(item);
+    }
+    if (unreadRange && message === firstUnreadMessage)
+      builder.addUnreadDivider(message, unreadRange);
+    builder.addMessage(message);
   }
-
-  if (timeline?.hasNewerMessages) return builder.rows;
-  for (const item of outboxItems ?? []) {
+  for (const item of remainingItems) {
     builder.addDaySeparator(item.createdAt);
-    builder.addEntry(
-      { type: 'outboxItem', item },
-      { senderId: userId, tempId: item.clientTempId, timestamp: item.createdAt },
-    );
+    builder.addOutboxItem(item, userId);
   }
   return builder.rows;
 }

@@ -25,6 +25,8 @@ export interface OutboxItem {
   /** Orders the queue, since the device clock can move backwards. */
   queueIndex: number;
   createdAt: string;
+  /** The newest sequence that the app knew of when the item was queued or last retried. */
+  afterSequence: number;
   post: Post;
   attachment: OutboxAttachment | null;
   state: 'sending' | 'failed';

@@ -2,6 +2,7 @@ import { readData } from '@/api/client';
 import { PROJECT_QUERY_ROOT, SEARCH_QUERY_KEY } from '@/api/queries';
 import type { ServerEvent } from '@/api/types';
 import { coalesceCalls, onAbort, runConcurrently } from '@/lib/async';
+import { Emitter } from '@/lib/Emitter';
 import { selectActivities } from '@/store/projectActivity';
 
 import type { SyncContext } from './context';
@@ -26,6 +27,9 @@ const PROJECT_UPDATE_CONCURRENCY = 3;
 
 /** Builds the parts of one user's sync and routes events between them. */
 export class SyncEngine {
+  /** A project that the user lost access to is gone from the device, with its unsent posts. */
+  readonly projectErased = new Emitter<{ projectId: string; unsentCount: number }>();
+
   readonly projects: ProjectSync;
   readonly timelines: TimelineSync;
   readonly lists: ListSync;
@@ -109,9 +113,7 @@ export class SyncEngine {
     );
     this.projects.projectRemoved.subscribe((projectId) => this.eraseProject(projectId));
     this.fullSync.projectListRefreshed.subscribe(() => this.runInBackground(this.updateProjects()));
-    this.lists.listsRefreshed.subscribe(() =>
-      this.runInBackground(this.fileCache.prefetchCurrentPlans()),
-    );
+    this.lists.listsRefreshed.subscribe(() => this.runInBackground(this.fileCache.prefetchFiles()));
   }
 
   private subscribeToDevice(): void {
@@ -189,11 +191,10 @@ export class SyncEngine {
         await this.lists.prefetchLists(id);
       }
     });
-    this.runInBackground(this.fileCache.prefetchCurrentPlans());
-    await queryClient.refetchQueries(
-      { queryKey: [PROJECT_QUERY_ROOT], type: 'active' },
-      { cancelRefetch: false },
-    );
+    this.runInBackground(this.fileCache.prefetchFiles());
+    for (const queryKey of [[PROJECT_QUERY_ROOT], SEARCH_QUERY_KEY]) {
+      await queryClient.refetchQueries({ queryKey, type: 'active' }, { cancelRefetch: false });
+    }
   });
 
   private eraseProject(projectId: string): void {
@@ -202,9 +203,11 @@ export class SyncEngine {
     for (const store of [timelines, jumpTimelines, drafts, pendingReadSequences]) {
       store.setEntry(projectId, undefined);
     }
-    this.outbox.getItems(projectId).forEach((item) => this.outbox.discardItem(item));
+    const unsentItems = this.outbox.getItems(projectId);
+    unsentItems.forEach((item) => this.outbox.discardItem(item));
     queryClient.removeQueries({ queryKey: [PROJECT_QUERY_ROOT, projectId] });
     this.cacheStorage.evictProject(projectId);
     this.runInBackground(this.fileCache.deletePath(getProjectDirectory(userId, projectId)));
+    this.projectErased.emit({ projectId, unsentCount: unsentItems.length });
   }
 }

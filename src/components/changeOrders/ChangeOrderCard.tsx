@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { ChangeOrder } from '@/api/types';
 import { Bubble, useCardWidth } from '@/components/chat/Bubble';
 import { BubbleButton } from '@/components/chat/BubbleButton';
+import { useChatActions } from '@/components/chat/chatActions';
 import { MessageMeta } from '@/components/chat/MessageMeta';
 import { SenderName } from '@/components/chat/SenderName';
 import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
@@ -33,6 +34,7 @@ export function ChangeOrderCard({
   uploadPath,
 }: ChangeOrderCardProps): ReactNode {
   const navigation = useAppNavigation();
+  const { confirmDecision } = useChatActions();
   const { canDecideChangeOrders } = usePermissions();
   return (
     <Bubble width={useCardWidth()}>
@@ -73,8 +75,7 @@ export function ChangeOrderCard({
       </BubbleButton>
       {canDecideChangeOrders && changeOrder?.state === 'pending' && (
         <View className="px-3 pb-3">
-          {/* The key closes an open dialog when the list recycles this card for another order. */}
-          <DecisionButtons key={changeOrder.id} changeOrder={changeOrder} size="compact" />
+          <DecisionButtons changeOrder={changeOrder} size="compact" onSelect={confirmDecision} />
         </View>
       )}
       {changeOrder?.decidedAt && (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChangeOrder } from '@/api/types';
+import { LinkedText } from '@/components/chat/LinkedText';
 import { DownloadStatus } from '@/components/documents/DownloadStatus';
 import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
 import { describeDocumentSize } from '@/components/documents/fileTypes';
@@ -49,11 +50,7 @@ export function ChangeOrderDetails({ changeOrder }: { changeOrder: ChangeOrder }
           <Text variant="heading" selectable>
             {title}
           </Text>
-          {description !== '' && (
-            <Text color="textSecondary" selectable>
-              {description}
-            </Text>
-          )}
+          {description !== '' && <LinkedText text={description} color="textSecondary" selectable />}
         </View>
       </Card>
       {document && (

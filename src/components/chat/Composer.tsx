@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 
 import { useFilePicker } from '@/components/documents/useFilePicker';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextInput } from '@/components/ui/TextInput';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -75,7 +76,6 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
         </Pressable>
         {characterCount > 0 ? (
           <IconButton
-            key="send"
             icon="arrow-up"
             label="Send"
             variant="filled"
@@ -83,14 +83,16 @@ export function Composer({ inputRef }: { inputRef: RefObject<NativeTextInput | n
             onPress={() => sendText(text)}
           />
         ) : (
-          <IconButton
-            key="camera"
-            icon="camera-outline"
-            label="Take photo"
-            variant="muted"
-            isBusy={picker.isBusy}
-            onPress={picker.actions.camera.onPress}
-          />
+          <View>
+            <IconButton
+              icon="camera-outline"
+              label="Take photo"
+              variant="muted"
+              isBusy={picker.isBusy}
+              onPress={picker.actions.camera.onPress}
+            />
+            <DoubleTapGuard />
+          </View>
         )}
       </View>
       <ComposerHint characterCount={characterCount} />

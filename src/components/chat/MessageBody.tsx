@@ -2,48 +2,34 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useAction } from '@/hooks/useAction';
-import { useServices } from '@/hooks/useServices';
-import { splitByLinks } from '@/lib/links';
 
+import { LinkedText } from './LinkedText';
 import { useMessageFrame } from './messageFrame';
 import { MessageMeta } from './MessageMeta';
+
+// Hebrew, Arabic and related scripts, whose last line ends on the left.
+const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08FF]/;
 
 interface MessageBodyProps {
   body: string;
   isFilled?: boolean;
 }
 
-/** A message's text with tappable links, and its time at the end of the last line. */
+/** A message's text, and its time at the end of the last line. */
 export function MessageBody({ body, isFilled = false }: MessageBodyProps): ReactNode {
-  const { systemLinks } = useServices();
   const { openMenu } = useMessageFrame();
-  const openLink = useAction((url: string) => systemLinks.openUrl(url));
-  const color = isFilled ? 'onPrimary' : 'text';
+  const isMetaInline = !RIGHT_TO_LEFT_PATTERN.test(body);
   return (
     <View>
       <Text>
-        <Text color={color}>
-          {splitByLinks(body).map(({ text, url }, index) =>
-            url ? (
-              <Text
-                key={index}
-                role="link"
-                color={isFilled ? color : 'link'}
-                className="underline"
-                onPress={() => openLink.run(url)}
-                onLongPress={openMenu}
-              >
-                {text}
-              </Text>
-            ) : (
-              text
-            ),
-          )}
-        </Text>
-        <MessageMeta isSpacer />
+        <LinkedText
+          text={body}
+          color={isFilled ? 'onPrimary' : 'text'}
+          onLinkLongPress={openMenu}
+        />
+        {isMetaInline && <MessageMeta isSpacer />}
       </Text>
-      <View className="absolute bottom-0 right-0">
+      <View className={isMetaInline ? 'absolute bottom-0 right-0' : 'items-end'}>
         <MessageMeta color={isFilled ? 'onPrimaryMuted' : 'textSecondary'} />
       </View>
     </View>

@@ -35,6 +35,18 @@ describe('reading', () => {
     expect(getUnreadCount()).toBeLessThan(40);
   });
 
+  test('starts at the first of many messages that arrived in the background', async () => {
+    await launchWithReadMessages(1);
+    await runAndRender(() => app.services.foreground.setValue(false));
+    await runAndRender(() => app.project.appendMessages(25));
+
+    await runAndRender(() => app.services.foreground.setValue(true));
+    await runAndRender();
+
+    expect(screen.getByText('25 new messages')).toBeOnTheScreen();
+    expect(getUnreadCount()).toBeGreaterThan(10);
+  });
+
   test.each([
     {
       cause: 'the app is in the background',

@@ -1,19 +1,16 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import type { ChatPosition } from '@/hooks/useChatPosition';
-import { useReadTracking } from '@/hooks/useReadTracking';
-import { type ChatRow, getRowSequence } from '@/store/chatRows';
+import type { ChatRow } from '@/store/chatRows';
 
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { usePageLoader } from './usePageLoader';
+import { useReadTracking } from './useReadTracking';
 import { useRowRenderer } from './useRowRenderer';
 import { useScrollToTarget } from './useScrollToTarget';
 import { useStableScroll } from './useStableScroll';
-
-// A row counts as seen once about a line of it has been in view for a moment.
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 4, minimumViewTime: 250 };
 
 const CONTENT_POSITION_CONFIG = { startRenderingFromBottom: true };
 
@@ -39,20 +36,12 @@ export function MessageList({ rows, position }: MessageListProps): ReactNode {
   const olderPage = usePageLoader({ direction: 'older', hasPage: hasOlderMessages });
   const newerPage = usePageLoader({ direction: 'newer', hasPage: hasNewerMessages });
   const scroll = useStableScroll(listRef, position);
-
-  const [viewedSequence, setViewedSequence] = useState<number>();
-  const recordVisibleRows = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<ChatRow>[] }) => {
-      setViewedSequence(Math.max(0, ...viewableItems.map(({ item }) => getRowSequence(item) ?? 0)));
-    },
-    [],
-  );
-  const visibleSequence =
-    scroll.isFollowing && scroll.isAtEnd
-      ? position.timeline?.messages.at(-1)?.sequence
-      : viewedSequence;
-  // What the list shows on its way to a target has not been read.
-  useReadTracking(position.scrollTarget ? undefined : visibleSequence);
+  const viewabilityProps = useReadTracking({
+    listRef,
+    position,
+    isFollowing: scroll.isFollowing,
+    visibleLastRow: scroll.isFollowing && scroll.isAtEnd ? rows.at(-1) : undefined,
+  });
 
   return (
     <View className="flex-1" onLayout={scroll.handleContainerLayout}>
@@ -71,8 +60,7 @@ export function MessageList({ rows, position }: MessageListProps): ReactNode {
         // The header keeps one height in every state, so that it never moves the rows.
         ListHeaderComponent={<View className="min-h-touch justify-center">{olderPage.status}</View>}
         ListFooterComponent={<View>{newerPage.status}</View>}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={recordVisibleRows}
+        {...viewabilityProps}
         onScroll={scroll.handleScroll}
         onContentSizeChange={scroll.handleContentSizeChange}
         keyboardShouldPersistTaps="handled"

@@ -26,7 +26,7 @@ type MessageRowProps = EntryRow & {
 /** Its props are primitives and stable objects, so that it renders only when its own entry changes. */
 export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactNode {
   const { sender, isFirstInGroup, isLastInGroup, isRead, isHighlighted } = row;
-  const { userId, sync } = useSession();
+  const { userId } = useSession();
   const { canPost } = usePermissions();
   const { openMenu, startReply } = useChatActions();
 
@@ -41,8 +41,6 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactN
       : {
           timestamp: row.item.createdAt,
           deliveryState: row.item.state,
-          cancelSending:
-            row.item.state === 'sending' ? () => sync.outbox.discardItem(row.item) : undefined,
         }),
   };
   const canReply = canPost && row.type === 'message' && !row.message.deleted;

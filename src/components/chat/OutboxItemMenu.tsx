@@ -7,7 +7,9 @@ import type { OutboxItem, Post } from '@/store/outboxItem';
 
 function getTypedText(post: Post): string {
   if (post.type === 'repost') return '';
-  return post.type === 'changeOrder' ? `${post.title}\n${post.description}`.trim() : post.body;
+  return post.type === 'changeOrder'
+    ? `${post.title}\n${post.amount} ${post.currency}\n${post.description}`.trim()
+    : post.body;
 }
 
 interface OutboxItemMenuProps {

@@ -13,8 +13,6 @@ export interface MessageFrame {
   timestamp: string;
   deliveryState: DeliveryState;
   openMenu: () => void;
-  /** Set while the entry is waiting to be sent. */
-  cancelSending?: () => void;
 }
 
 export const MessageFrameContext = createContext<MessageFrame | null>(null);

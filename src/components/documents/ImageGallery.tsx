@@ -2,6 +2,8 @@ import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 
+import { hasStatus } from '@/api/errors';
+import { describeErrorCode } from '@/api/errorText';
 import { FillImage } from '@/components/ui/FillImage';
 import { Notice } from '@/components/ui/Notice';
 import { Spinner } from '@/components/ui/Spinner';
@@ -20,22 +22,36 @@ interface Size {
 
 export interface GalleryImage {
   file: RemoteFile;
+  /** A small copy to show until `file` is on the device. */
+  thumbnailFile?: RemoteFile;
   label: string;
 }
 
+function MissingImage({ error }: { error: unknown }): ReactNode {
+  if (!error) return <Spinner />;
+  if (hasStatus(error, 404)) {
+    return (
+      <Notice tone="neutral" icon="trash">
+        {describeErrorCode('document_not_found')}
+      </Notice>
+    );
+  }
+  return (
+    <Notice tone="neutral" icon="cloud-offline">
+      {"This isn't saved on your phone. It will load when you have signal."}
+    </Notice>
+  );
+}
+
 function GalleryItem({ image, viewport }: { image: GalleryImage; viewport: Size }): ReactNode {
-  const { uri, hasFailed } = useCachedFile(image.file);
+  const fullImage = useCachedFile(image.file);
+  const thumbnail = useCachedFile(image.thumbnailFile);
+  const uri = fullImage.uri ?? thumbnail.uri;
   const [aspectRatio, setAspectRatio] = useState(viewport.width / viewport.height);
   if (!uri) {
     return (
       <View className="justify-center px-8" style={viewport}>
-        {hasFailed ? (
-          <Notice tone="neutral" icon="cloud-offline">
-            {"This isn't saved on your phone. It will load when you have signal."}
-          </Notice>
-        ) : (
-          <Spinner />
-        )}
+        <MissingImage error={fullImage.error} />
       </View>
     );
   }
@@ -49,6 +65,7 @@ function GalleryItem({ image, viewport }: { image: GalleryImage; viewport: Size 
         // Keeps the full resolution for zooming.
         allowDownscaling={false}
         cachePolicy="none"
+        recyclingKey={image.file.path}
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
       />
     </View>

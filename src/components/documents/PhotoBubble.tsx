@@ -36,7 +36,7 @@ export function PhotoBubble({
   uploadPath,
   onOpen,
 }: PhotoBubbleProps): ReactNode {
-  const { cancelSending } = useMessageFrame();
+  const { deliveryState, openMenu } = useMessageFrame();
   const width = Math.round(Math.min(useCardWidth(), Math.max(MIN_WIDTH, MAX_HEIGHT * aspectRatio)));
   const height = Math.round(Math.min(MAX_HEIGHT, Math.max(MIN_HEIGHT, width / aspectRatio)));
   return (
@@ -56,14 +56,9 @@ export function PhotoBubble({
           )}
           {imageUri && <FillImage uri={imageUri} />}
         </BubbleButton>
-        {uploadPath && cancelSending && (
+        {uploadPath && deliveryState === 'sending' && (
           <>
-            <IconButton
-              icon="close"
-              label="Cancel upload"
-              variant="overlay"
-              onPress={cancelSending}
-            />
+            <IconButton icon="close" label="Cancel upload" variant="overlay" onPress={openMenu} />
             <View className="absolute inset-x-0 bottom-0">
               <UploadProgressBar path={uploadPath} />
             </View>

@@ -9,7 +9,7 @@ import { useEntry } from '@/hooks/useEntry';
 import { usePeople } from '@/hooks/usePeople';
 import { useSession } from '@/hooks/useSession';
 import { formatDayAndTime } from '@/lib/dates';
-import { getPageFiles } from '@/sync/files/filePaths';
+import { getPageFiles, getThumbnailFile } from '@/sync/files/filePaths';
 
 import { type GalleryImage, ImageGallery } from './ImageGallery';
 import { ShareButton } from './ShareButton';
@@ -27,7 +27,15 @@ function collectPhotos(
   const photos = new Map<string, Photo>();
   for (const { document, body } of posts) {
     const file = document?.kind === 'photo' && getPageFiles(userId, document)[0];
-    if (file) photos.set(document.id, { document, file, caption: body, label: body || 'Photo' });
+    if (!file) continue;
+    const thumbnailFile = getThumbnailFile(userId, document);
+    photos.set(document.id, {
+      document,
+      file,
+      thumbnailFile,
+      caption: body,
+      label: body || 'Photo',
+    });
   }
   return Array.from(photos.values()).sort(
     (a, b) => Date.parse(a.document.createdAt) - Date.parse(b.document.createdAt),

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Bubble, useCardWidth } from '@/components/chat/Bubble';
 import { BubbleButton } from '@/components/chat/BubbleButton';
 import { CardFooter } from '@/components/chat/CardFooter';
+import { LinkedText } from '@/components/chat/LinkedText';
 import { SenderName } from '@/components/chat/SenderName';
 import { Text } from '@/components/ui/Text';
 
@@ -41,11 +42,7 @@ export function PlanCard({
             </Text>
             {versionPill}
           </View>
-          {note !== '' && (
-            <Text variant="secondary" color="textSecondary">
-              {note}
-            </Text>
-          )}
+          {note !== '' && <LinkedText text={note} variant="secondary" color="textSecondary" />}
         </View>
       </BubbleButton>
       <CardFooter

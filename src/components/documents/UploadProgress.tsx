@@ -14,8 +14,8 @@ export function UploadProgressBar({ path }: { path: string }): ReactNode {
 
 /** The progress and Cancel button of a card's attachment, while it is queued or uploading. */
 export function UploadProgress({ path }: { path: string | undefined }): ReactNode {
-  const { cancelSending } = useMessageFrame();
-  if (!path || !cancelSending) return null;
+  const { deliveryState, openMenu } = useMessageFrame();
+  if (!path || deliveryState !== 'sending') return null;
   return (
     <View className="flex-row items-center gap-3 border-t border-border px-3">
       <View className="flex-1">
@@ -25,7 +25,7 @@ export function UploadProgress({ path }: { path: string | undefined }): ReactNod
         label="Cancel"
         accessibilityLabel="Cancel upload"
         variant="secondary"
-        onPress={cancelSending}
+        onPress={openMenu}
       />
     </View>
   );

@@ -6,6 +6,7 @@ import { BlueprintGrid } from '@/components/art/BlueprintGrid';
 import { Bubble, useCardWidth } from '@/components/chat/Bubble';
 import { BubbleButton } from '@/components/chat/BubbleButton';
 import { CardFooter } from '@/components/chat/CardFooter';
+import { LinkedText } from '@/components/chat/LinkedText';
 import { SenderName } from '@/components/chat/SenderName';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -53,7 +54,7 @@ export function MeasurementCard({ measurement, note }: MeasurementCardProps): Re
           </View>
         </View>
       </BubbleButton>
-      {note !== '' && <Text className="px-3 py-2.5">{note}</Text>}
+      {note !== '' && <LinkedText text={note} className="px-3 py-2.5" />}
       <CardFooter label={isDeleted ? 'No longer available' : 'Open viewer'} onPress={openViewer} />
     </Bubble>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { MessagePreview, Project } from '@/api/types';
+import type { Message, Project } from '@/api/types';
 import { useMessagePreview } from '@/components/chat/useMessagePreview';
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { InitialsTile } from '@/components/ui/InitialsTile';
@@ -13,7 +13,7 @@ import { formatListTime } from '@/lib/dates';
 export interface SearchResult {
   project: Project;
   /** Absent when the project itself matches. */
-  message?: MessagePreview;
+  message?: Message;
 }
 
 export function SearchResultRow({

@@ -2,7 +2,8 @@ import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { buildMessageSearchQuery } from '@/api/queries';
-import type { Project } from '@/api/types';
+import type { Message, Project } from '@/api/types';
+import { summarizeMessage } from '@/components/chat/messageText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { SectionedList } from '@/components/ui/SectionedList';
@@ -10,17 +11,25 @@ import { Spinner } from '@/components/ui/Spinner';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useSession } from '@/hooks/useSession';
 import { matchesQuery } from '@/lib/search';
+import type { Stores } from '@/store/stores';
 
 import { type SearchResult, SearchResultRow } from './SearchResultRow';
+
+function searchCachedMessages(stores: Stores, query: string): Message[] {
+  return Object.values(stores.timelines.getState())
+    .flatMap((timeline) => timeline.messages)
+    .filter((message) => !message.deleted && matchesQuery(summarizeMessage(message), query))
+    .sort((a, b) => Date.parse(b.sentAt) - Date.parse(a.sentAt));
+}
 
 interface SearchResultsProps {
   projects: Project[];
   query: string;
 }
 
-/** Projects are matched on the device, so they are found offline too; messages on the server. */
+/** Projects are matched on the device. Messages are too, when the server cannot be asked. */
 export function SearchResults({ projects, query }: SearchResultsProps): ReactNode {
-  const { api } = useSession();
+  const { api, stores } = useSession();
   const debouncedQuery = useDebouncedValue(query);
   const search = useInfiniteQuery({
     ...buildMessageSearchQuery(api, debouncedQuery),
@@ -32,12 +41,13 @@ export function SearchResults({ projects, query }: SearchResultsProps): ReactNod
   const projectResults = projects
     .filter(({ name, siteAddress }) => matchesQuery(`${name} ${siteAddress}`, query))
     .map((project) => ({ project }));
-  const messageResults = (search.data?.pages ?? [])
-    .flatMap((page) => page.results)
-    .flatMap((message) => {
-      const project = projects.find(({ id }) => id === message.projectId);
-      return project ? { project, message } : [];
-    });
+  const messages = hasFailed
+    ? searchCachedMessages(stores, query)
+    : (search.data?.pages.flatMap((page) => page.results) ?? []);
+  const messageResults = messages.flatMap((message) => {
+    const project = projects.find(({ id }) => id === message.projectId);
+    return project ? { project, message } : [];
+  });
   const results: SearchResult[] = [...projectResults, ...messageResults];
 
   if (results.length === 0 && !isSearching && !hasFailed) {
@@ -62,7 +72,10 @@ export function SearchResults({ projects, query }: SearchResultsProps): ReactNod
           <Spinner />
         ) : (
           hasFailed && (
-            <RetryRow message="Searching messages needs a connection." onRetry={search.refetch} />
+            <RetryRow
+              message="Searching older messages needs a connection."
+              onRetry={search.refetch}
+            />
           )
         )
       }

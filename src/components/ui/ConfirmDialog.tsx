@@ -21,6 +21,8 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
+  /** Only the cancel button then dismisses the dialog, so that a stray tap loses nothing. */
+  hasTypedText?: boolean;
   /** The dialog closes when this succeeds, and stays open with the reason when it fails. */
   onConfirm: () => Promise<unknown> | void;
   onClose: () => void;
@@ -35,6 +37,7 @@ export function ConfirmDialog({
   cancelLabel = 'Cancel',
   isDestructive,
   isConfirmDisabled,
+  hasTypedText,
   onConfirm,
   onClose,
   children,
@@ -63,6 +66,7 @@ export function ConfirmDialog({
     <Overlay>
       <Dialog
         visible
+        dismissable={!confirmation.isPending && !hasTypedText}
         onDismiss={onClose}
         style={{
           backgroundColor: colors.surface,
@@ -97,7 +101,12 @@ export function ConfirmDialog({
             isDisabled={isConfirmDisabled}
             onPress={confirmation.run}
           />
-          <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+          <Button
+            label={cancelLabel}
+            variant="secondary"
+            isDisabled={confirmation.isPending}
+            onPress={onClose}
+          />
         </View>
       </Dialog>
     </Overlay>

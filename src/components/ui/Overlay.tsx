@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { createStore, useStore } from 'zustand';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Toast } from './Toast';
 
 const overlayCountStore = createStore(() => 0);
@@ -13,7 +14,12 @@ export function Overlay({ children }: { children: ReactNode }): ReactNode {
     overlayCountStore.setState((count) => count + 1);
     return () => overlayCountStore.setState((count) => count - 1);
   }, []);
-  return <Portal>{children}</Portal>;
+  return (
+    <Portal>
+      {children}
+      <DoubleTapGuard />
+    </Portal>
+  );
 }
 
 /** Draws overlays and toasts above `children`, which screen readers skip while an overlay is open. */

@@ -13,6 +13,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { useClientNames } from '@/hooks/useMembers';
+import { useTeamPostProblem } from '@/hooks/usePermissions';
 import { usePostToChat } from '@/hooks/usePostToChat';
 import { useProject } from '@/hooks/useProject';
 import { useSubmittableForm } from '@/hooks/useSubmittableForm';
@@ -57,6 +58,7 @@ function describeRequest(clientNames: string[] | undefined, formattedAmount = 'i
 
 export function ChangeOrderFormScreen(): ReactNode {
   const postToChat = usePostToChat();
+  const postProblem = useTeamPostProblem();
   const clientNames = useClientNames();
   const currency = useProject().currency ?? getLocales()[0].currencyCode ?? DEFAULT_CURRENCY;
   const { control, ...form } = useSubmittableForm({
@@ -80,13 +82,18 @@ export function ChangeOrderFormScreen(): ReactNode {
     <FormScreen
       title="New change order"
       dismissal="close"
-      error={form.formError}
+      error={postProblem ?? form.formError}
       footer={
         <>
           <Text variant="secondary" color="textSecondary" className="text-center">
             {describeRequest(clientNames, formattedAmount)}
           </Text>
-          <Button label="Post change order" isBusy={form.isSubmitting} onPress={form.submitForm} />
+          <Button
+            label="Post change order"
+            isDisabled={!!postProblem}
+            isBusy={form.isSubmitting}
+            onPress={form.submitForm}
+          />
         </>
       }
     >

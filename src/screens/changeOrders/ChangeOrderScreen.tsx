@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { buildChangeOrdersQuery } from '@/api/queries';
 import { ChangeOrderDetails } from '@/components/changeOrders/ChangeOrderDetails';
 import { DecisionButtons } from '@/components/changeOrders/DecisionButtons';
+import { type Decision, DecisionDialog } from '@/components/changeOrders/DecisionDialog';
 import { WithdrawButton } from '@/components/changeOrders/WithdrawButton';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryFallback } from '@/components/ui/QueryFallback';
@@ -19,6 +20,7 @@ export function ChangeOrderScreen({ route }: ScreenProps<'ChangeOrder'>): ReactN
   const { projectId, changeOrderId } = route.params;
   const { userId, api } = useSession();
   const { isOwner, canPostAsTeam, canDecideChangeOrders } = usePermissions();
+  const [decision, setDecision] = useState<Decision | null>(null);
   const query = useQuery(buildChangeOrdersQuery(api, projectId));
   const listedCopy = query.data?.results.find(({ id }) => id === changeOrderId);
   const chatCopy = useLoadedMessage(
@@ -46,10 +48,11 @@ export function ChangeOrderScreen({ route }: ScreenProps<'ChangeOrder'>): ReactN
           {canWithdraw ? (
             <WithdrawButton changeOrder={changeOrder} />
           ) : (
-            <DecisionButtons changeOrder={changeOrder} size="regular" />
+            <DecisionButtons changeOrder={changeOrder} size="regular" onSelect={setDecision} />
           )}
         </ScreenFooter>
       )}
+      {decision && <DecisionDialog {...decision} onClose={() => setDecision(null)} />}
     </Screen>
   );
 }

@@ -164,7 +164,9 @@ describe("a client's decision", () => {
     await pressButton('Reject change order');
 
     expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
-    expect(screen.getByText('This change order has already been settled.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('This change order was already answered or withdrawn.'),
+    ).toBeOnTheScreen();
   });
 
   test('needs a connection', async () => {
@@ -209,4 +211,26 @@ describe('the tab', () => {
 
     expect(getHeading('No change orders yet')).toBeOnTheScreen();
   });
+});
+
+test('an approval that is in flight cannot be canceled', async () => {
+  postChangeOrder();
+  app.network.stallRequests('POST /change-orders/{changeOrderId}/approve');
+  await app.launchIntoChat(CLIENT);
+  await pressButton('Approve');
+
+  await pressButton(/^Approve \+/);
+
+  expect(getButton('Cancel')).toBeDisabled();
+});
+
+test('an open form cannot be posted once the project is archived', async () => {
+  await app.launchIntoChat();
+  await pressButton('Attach');
+  await pressButton(/^Change order/);
+
+  await runAndRender(() => app.project.updateFields({ status: 'archived' }));
+
+  expect(screen.getByText('This project is archived.')).toBeOnTheScreen();
+  expect(getButton('Post change order')).toBeDisabled();
 });

@@ -3,11 +3,13 @@ import { type TextInput, View } from 'react-native';
 import { KeyboardAvoidingView, KeyboardController } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { type Decision, DecisionDialog } from '@/components/changeOrders/DecisionDialog';
 import { PendingDecisionBanner } from '@/components/changeOrders/PendingDecisionBanner';
 import { type ChatActions, ChatActionsContext } from '@/components/chat/chatActions';
 import { ChatHeader } from '@/components/chat/ChatHeader';
 import { Composer } from '@/components/chat/Composer';
 import { Conversation } from '@/components/chat/Conversation';
+import { FailedItemsBanner } from '@/components/chat/FailedItemsBanner';
 import { MessageMenu } from '@/components/chat/MessageMenu';
 import { OutboxItemMenu } from '@/components/chat/OutboxItemMenu';
 import { Notice } from '@/components/ui/Notice';
@@ -30,6 +32,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactNod
   const { setScrollTarget } = position;
   const inputRef = useRef<TextInput>(null);
   const [menuEntry, setMenuEntry] = useState<ChatEntry | null>(null);
+  const [decision, setDecision] = useState<Decision | null>(null);
   const closeMenu = (): void => setMenuEntry(null);
 
   const actions = useMemo<ChatActions>(
@@ -39,6 +42,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactNod
         playHaptic('longPress');
         setMenuEntry(entry);
       },
+      confirmDecision: setDecision,
       startReply: (replyToId) => {
         updateDraft(stores.drafts, projectId, { replyToId });
         // Android's back button hides the keyboard but leaves the input focused.
@@ -69,6 +73,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactNod
           <OfflineBanner
             text={canPost ? "Offline. Messages will send when you're back." : undefined}
           />
+          <FailedItemsBanner />
           <PendingDecisionBanner />
           <Conversation position={position} />
           <View className="border-t border-border bg-surface" style={{ paddingBottom: bottom }}>
@@ -89,6 +94,7 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>): ReactNod
         {menuEntry?.type === 'outboxItem' && (
           <OutboxItemMenu item={menuEntry.item} onClose={closeMenu} />
         )}
+        {decision && <DecisionDialog {...decision} onClose={() => setDecision(null)} />}
       </ChatActionsContext>
     </Screen>
   );

@@ -21,6 +21,7 @@ import { formatCount } from '@/lib/text';
 import type { ScreenProps } from '@/navigation/routes';
 import { playHaptic } from '@/services/haptics';
 import type { PickedFile } from '@/services/types';
+import { updateDraft } from '@/store/drafts';
 
 const schema = z.object({ caption: buildOptionalTextRule(LIMITS.UploadDocumentRequest.body) });
 
@@ -29,7 +30,7 @@ export function AttachmentPreviewScreen({
   route,
 }: ScreenProps<'AttachmentPreview'>): ReactNode {
   const { projectId, kind } = route.params;
-  const { sync } = useSession();
+  const { stores, sync } = useSession();
   const project = useProject();
   const [files, setFiles] = useState(route.params.files);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -51,6 +52,8 @@ export function AttachmentPreviewScreen({
       // If a later file fails, a second try must not queue this one again.
       if (!isLast) removeFile(file);
     }
+    // Only a text can quote, so a started reply would otherwise land on the next, unrelated one.
+    updateDraft(stores.drafts, projectId, { replyToId: undefined });
     playHaptic('send');
     navigation.popTo('Chat', { projectId });
   }

@@ -13,6 +13,7 @@ import { Field } from '@/components/ui/Field';
 import { FilterChips } from '@/components/ui/FilterChips';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { useTeamPostProblem } from '@/hooks/usePermissions';
 import { findPlan, usePlans } from '@/hooks/usePlans';
 import { usePostToChat } from '@/hooks/usePostToChat';
 import { useSubmittableForm } from '@/hooks/useSubmittableForm';
@@ -37,6 +38,7 @@ const schema = z.object({
 
 export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>): ReactNode {
   const postToChat = usePostToChat();
+  const postProblem = useTeamPostProblem();
   const plans = usePlans();
   const { control, ...form } = useSubmittableForm({
     schema,
@@ -56,8 +58,15 @@ export function PlanFormScreen({ route }: ScreenProps<'PlanForm'>): ReactNode {
     <FormScreen
       title="Plan update"
       dismissal="close"
-      error={form.formError}
-      footer={<Button label="Post plan" isBusy={form.isSubmitting} onPress={form.submitForm} />}
+      error={postProblem ?? form.formError}
+      footer={
+        <Button
+          label="Post plan"
+          isDisabled={!!postProblem}
+          isBusy={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+      }
     >
       <FormTextField
         control={control}

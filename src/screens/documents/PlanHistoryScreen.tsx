@@ -4,6 +4,7 @@ import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
 import { PlanVersionCard } from '@/components/documents/PlanVersionCard';
 import { ShareButton } from '@/components/documents/ShareButton';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Pill } from '@/components/ui/Pill';
@@ -28,15 +29,26 @@ export function PlanHistoryScreen({ navigation, route }: ScreenProps<'PlanHistor
   const { versions, query } = usePlanVersions(openedDocument);
   const [newestVersion, ...earlierVersions] = versions;
 
+  if (!newestVersion) {
+    return (
+      <Screen>
+        <ScreenHeader title={planName} />
+        <EmptyState
+          icon="trash"
+          tone="neutral"
+          title="This plan was deleted"
+          message="The project's other plans are under Documents."
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader
-        title={planName}
-        action={newestVersion && <ShareButton document={newestVersion.document} />}
-      />
+      <ScreenHeader title={planName} action={<ShareButton document={newestVersion.document} />} />
       <OfflineBanner />
       <ScrollContent>
-        {newestVersion && <PlanVersionCard {...newestVersion} />}
+        <PlanVersionCard {...newestVersion} />
         {earlierVersions.length > 0 && (
           <RowGroup title="Earlier versions">
             {earlierVersions.map(({ document, note }) => (

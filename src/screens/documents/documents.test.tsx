@@ -146,17 +146,29 @@ describe('a document in the chat', () => {
     expect(getButton('Download')).toBeOnTheScreen();
   });
 
-  test('that is a photo opens in the viewer, and loads when the signal returns', async () => {
+  test('that is a photo opens offline from its thumbnail, without ever having been seen', async () => {
     app.project.appendMessage({ type: 'photo', document: PHOTO, body: 'Subfloor' });
     await app.launchOffline();
     await openChat();
 
     await pressButton('Photo');
     await emitLayoutEvents();
+
+    expect(screen.getByLabelText('Subfloor')).toBeOnTheScreen();
+  });
+
+  test('that is not cached says so in the viewer, and loads when the signal returns', async () => {
+    const document = buildDocument({ fileName: 'order.pdf', previewState: 'ready', pageCount: 1 });
+    app.project.appendMessage({ type: 'file', document });
+    await app.launchOffline();
+    await openChat();
+
+    await pressButton('order.pdf');
+    await emitLayoutEvents();
     expect(screen.getByText(/^This isn't saved on your phone/)).toBeOnTheScreen();
 
     await runAndRender(() => app.network.goOnline());
-    expect(screen.getByLabelText('Subfloor')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Page 1')).toBeOnTheScreen();
   });
 
   test('that is an open plan warns as soon as it is outdated, and links to the latest', async () => {
@@ -178,4 +190,14 @@ describe('a document in the chat', () => {
 
     expect(getHeading('Level 1 · v2')).toBeOnTheScreen();
   });
+});
+
+test('the history of a plan that was deleted says so', async () => {
+  app.project.appendMessage({ type: 'planUpdate', document: buildPlan() });
+  app.network.failRequests('GET /documents/{documentId}/versions', { status: 404 });
+  await app.launchIntoChat();
+
+  await pressButton('Version history');
+
+  expect(getHeading('This plan was deleted')).toBeOnTheScreen();
 });

@@ -84,7 +84,16 @@ describe('search', () => {
     await fillFields({ [SEARCH_LABEL]: 'canada' });
 
     expect(getButton(PROJECT_NAME)).toBeOnTheScreen();
-    expect(screen.getByText('Searching messages needs a connection.')).toBeOnTheScreen();
+    expect(screen.getByText('Searching older messages needs a connection.')).toBeOnTheScreen();
+  });
+
+  test('finds a cached message offline', async () => {
+    app.project.appendMessage({ body: 'Gate code is 4471' });
+    await app.launchOffline();
+
+    await fillFields({ [SEARCH_LABEL]: 'gate' });
+
+    expect(getButton(/Gate code is 4471/)).toBeOnTheScreen();
   });
 
   test('says when nothing matches', async () => {

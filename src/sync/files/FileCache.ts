@@ -4,7 +4,7 @@ import { sumBy } from '@/lib/collections';
 
 import type { SyncContext } from '../context';
 import { getCacheDirectory, type RemoteFile } from './filePaths';
-import { selectCurrentPlanFiles } from './selectCurrentPlanFiles';
+import { selectCurrentPlanFiles, selectRecentPhotoFiles } from './prefetchedFiles';
 
 export const MAX_FILE_CACHE_BYTES = 500 * 1024 * 1024;
 // More than the largest page image, so that an automatic download never causes an eviction.
@@ -36,14 +36,16 @@ export class FileCache {
     await download;
   }
 
-  /** Downloads the current plans one image at a time, until the cache is full. */
-  readonly prefetchCurrentPlans = coalesceCalls(async () => {
+  /** Downloads the current plans and then recent photos, one image at a time, until the cache is full. */
+  readonly prefetchFiles = coalesceCalls(async () => {
     const requestedPaths = new Set<string>();
+    const isMissing = (file: RemoteFile): boolean =>
+      !this.hasFile(file) && !requestedPaths.has(file.path);
     while (this.getTotalBytes() <= MAX_FILE_CACHE_BYTES - PREFETCH_RESERVE_BYTES) {
       // Selected anew each time, since a plan can be replaced or removed during a long run.
-      const file = selectCurrentPlanFiles(this.context).find(
-        (candidate) => !this.hasFile(candidate) && !requestedPaths.has(candidate.path),
-      );
+      const file =
+        selectCurrentPlanFiles(this.context).find(isMissing) ??
+        selectRecentPhotoFiles(this.context).find(isMissing);
       if (!file) return;
       requestedPaths.add(file.path);
       try {

@@ -2,6 +2,7 @@ import type { Message } from '@/api/types';
 import { SerialQueue } from '@/lib/async';
 import type { PickedFile } from '@/services/types';
 import type { OutboxAttachment, OutboxItem, Post } from '@/store/outboxItem';
+import { selectActivity } from '@/store/projectActivity';
 
 import type { SyncContext } from '../context';
 import type { FileCache } from '../files/FileCache';
@@ -50,6 +51,7 @@ export class Outbox {
           projectId,
           queueIndex: (this.getItems(projectId).at(-1)?.queueIndex ?? 0) + 1,
           createdAt: new Date().toISOString(),
+          afterSequence: this.getNewestSequence(projectId),
           post,
           attachment: file ? await this.importAttachment(file, attachmentPath) : null,
           state: 'sending',
@@ -76,7 +78,14 @@ export class Outbox {
   }
 
   retryItem(item: OutboxItem): void {
-    this.updateItem({ ...item, state: 'sending', attemptCount: 0, failureCode: null });
+    const afterSequence = this.getNewestSequence(item.projectId);
+    this.updateItem({
+      ...item,
+      afterSequence,
+      state: 'sending',
+      attemptCount: 0,
+      failureCode: null,
+    });
   }
 
   /** Also cancels the item's upload. */
@@ -100,6 +109,12 @@ export class Outbox {
   ): Promise<OutboxAttachment> {
     await this.context.services.fileStore.importFile(uri, path);
     return { ...metadata, path };
+  }
+
+  private getNewestSequence(projectId: string): number {
+    const { stores } = this.context;
+    const project = stores.projects.getEntry(projectId);
+    return (project && selectActivity(stores, project).lastMessage?.sequence) ?? 0;
   }
 
   private getOtherItems({ projectId, clientTempId }: OutboxItem): OutboxItem[] {

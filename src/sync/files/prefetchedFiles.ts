@@ -4,6 +4,9 @@ import { selectActiveProjectIds } from '@/store/projectActivity';
 import type { SyncContext } from '../context';
 import { getPageFiles, getThumbnailFile, type RemoteFile } from './filePaths';
 
+// About 2 MB a project, which is all that downloads unasked besides the plans.
+const RECENT_PHOTO_COUNT = 20;
+
 /** The images of each plan's latest version in active projects, most recently active first. */
 export function selectCurrentPlanFiles({
   userId,
@@ -18,4 +21,17 @@ export function selectCurrentPlanFiles({
         ? [getThumbnailFile(userId, document), ...getPageFiles(userId, document)]
         : [],
     );
+}
+
+/** The thumbnails of each active project's newest photos. */
+export function selectRecentPhotoFiles({ userId, stores }: SyncContext): RemoteFile[] {
+  return selectActiveProjectIds(stores).flatMap((projectId) =>
+    (stores.timelines.getEntry(projectId)?.messages ?? [])
+      .flatMap(({ document }) =>
+        document?.kind === 'photo' && document.previewState === 'ready'
+          ? getThumbnailFile(userId, document)
+          : [],
+      )
+      .slice(-RECENT_PHOTO_COUNT),
+  );
 }
