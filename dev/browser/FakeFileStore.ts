@@ -24,10 +24,10 @@ export class FakeFileStore implements FileStore {
     return this.filesByPath.get(path)?.uri ?? MISSING_FILE_URI;
   }
 
-  async importFile(sourceUri: string, path: string): Promise<StoredFile> {
+  async importFile(sourceUri: string, path: string): Promise<void> {
     const source = await fetchBlob(sourceUri);
     // A picked file's blob only refers to the file on disk, which may change or disappear.
-    return this.writeBlob(path, new Blob([await source.arrayBuffer()], { type: source.type }));
+    await this.writeBlob(path, new Blob([await source.arrayBuffer()], { type: source.type }));
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {

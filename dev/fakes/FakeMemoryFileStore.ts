@@ -1,6 +1,6 @@
 import type { FileStore, StoredFile } from '@/services/types';
 
-export interface FakeFile {
+interface FakeFile {
   /** The picker URI or the URL that the bytes came from. It stands for the content. */
   source: string;
   sizeBytes: number;
@@ -25,9 +25,8 @@ export class FakeMemoryFileStore implements FileStore {
     return `file:///documents/${path}`;
   }
 
-  async importFile(sourceUri: string, path: string): Promise<StoredFile> {
+  async importFile(sourceUri: string, path: string): Promise<void> {
     this.writeFile(path, { source: sourceUri, sizeBytes: IMPORTED_FILE_BYTES });
-    return this.readFile(path);
   }
 
   async moveFile(sourcePath: string, destinationPath: string): Promise<void> {

@@ -58,7 +58,7 @@ export const CLIENT = buildUser({
   displayName: 'Dana Smith',
 });
 
-export function buildMember({ id, displayName, email }: User, role: Role): Member {
+function buildMember({ id, displayName, email }: User, role: Role): Member {
   return {
     userId: id,
     displayName,

@@ -5,7 +5,7 @@ import type { RemoteFile } from '@/sync/files/filePaths';
 import { useEntry } from './useEntry';
 import { useSession } from './useSession';
 
-export interface CachedFileState {
+interface CachedFileState {
   /** Set once the file is on the device. */
   uri: string | undefined;
   /** Why the last download failed, if it did. */

@@ -10,7 +10,7 @@ import { useSession } from './useSession';
 
 export const MAX_MESSAGE_LENGTH = LIMITS.SendMessageRequest.body.maxLength;
 
-export interface ComposerState {
+interface ComposerState {
   text: string;
   characterCount: number;
   replyToId: string | undefined;

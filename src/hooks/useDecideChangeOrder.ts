@@ -6,7 +6,7 @@ import { showToast } from '@/store/toastStore';
 
 import { useSession } from './useSession';
 
-export interface ChangeOrderDecisions {
+interface ChangeOrderDecisions {
   approveOrder: () => Promise<void>;
   rejectOrder: (reason: string) => Promise<void>;
   withdrawOrder: () => Promise<void>;

@@ -14,7 +14,7 @@ import { useSession } from './useSession';
 
 type DocumentPages = InfiniteData<{ results: DocumentListItem[] }>;
 
-export interface DocumentList {
+interface DocumentList {
   /** Undefined while there is nothing to show, neither fetched nor cached. */
   items: DocumentListItem[] | undefined;
   query: UseInfiniteQueryResult<DocumentPages>;

@@ -18,7 +18,7 @@ interface FormOptions<Values extends FieldValues> {
   onSubmit: (values: Values) => Promise<unknown>;
 }
 
-export interface SubmittableForm<Values extends FieldValues> extends UseFormReturn<Values> {
+interface SubmittableForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submitForm: () => void;
   isSubmitting: boolean;
   /** The failure of the last submission, unless it is shown beside a field. */

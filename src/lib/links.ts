@@ -1,6 +1,6 @@
 import Autolinker from 'autolinker';
 
-export interface LinkSegment {
+interface LinkSegment {
   text: string;
   /** A web, `mailto:` or `tel:` URL; absent for plain text. */
   url?: string;

@@ -12,7 +12,7 @@ const GROUPED_INTEGER_PATTERN = /^[1-9]\d{0,2}([.,])(?:\d{2,3}\1)*\d{3}$/;
 const SHORT_LAST_GROUP_PATTERN = /\d[\s'’]+\d{1,2}(?![\s'’]*\d)/;
 
 export type AmountProblem = 'notANumber' | 'tooManyDecimals' | 'tooLarge';
-export type ParsedAmount = { amount: string } | { problem: AmountProblem };
+type ParsedAmount = { amount: string } | { problem: AmountProblem };
 
 /** Splits at the decimal separator. `1,240` is grouped unless the locale writes decimals so. */
 function splitNumber(

@@ -2,7 +2,7 @@ import { splitWords, toPlainPunctuation } from './text';
 
 const EXCERPT_LEAD_LENGTH = 24;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isMatch: boolean;
 }

@@ -26,8 +26,10 @@ async function listPaths(directoryPath: string) {
   return (await fileStore.listFiles(directoryPath)).map((file) => file.path);
 }
 
-test('measures an imported file', async () => {
-  expect(await importText('outbox/a', '12345')).toMatchObject({ path: 'outbox/a', sizeBytes: 5 });
+test('lists a file with its size', async () => {
+  await importText('outbox/a', '12345');
+
+  expect(await fileStore.listFiles('outbox')).toMatchObject([{ path: 'outbox/a', sizeBytes: 5 }]);
 });
 
 test('keeps an imported file when the cache directory is purged', async () => {

@@ -15,7 +15,6 @@ export const fileStore: FileStore = {
     const file = getDocumentFile(path);
     createParentDirectory(file);
     await new File(sourceUri).copy(file, { overwrite: true });
-    return describeFile(file, path);
   },
 
   moveFile: (sourcePath, destinationPath) =>
@@ -50,16 +49,12 @@ function createParentDirectory(file: File): void {
   new Directory(file, '..').create({ intermediates: true, idempotent: true });
 }
 
-function describeFile(file: File, path: string): StoredFile {
-  return { path, sizeBytes: file.size, modifiedAtMs: file.lastModified ?? 0 };
-}
-
 function listFilesRecursively(directory: Directory, directoryPath: string): StoredFile[] {
   return directory.list().flatMap((entry) => {
     const path = `${directoryPath}/${entry.name}`;
     return entry instanceof Directory
       ? listFilesRecursively(entry, path)
-      : describeFile(entry, path);
+      : { path, sizeBytes: entry.size, modifiedAtMs: entry.lastModified ?? 0 };
   });
 }
 

@@ -84,8 +84,8 @@ export interface StoredFile {
 export interface FileStore {
   /** The URI of an existing file, for an image source or the share sheet. */
   getUri(path: string): string;
-  /** Copies a picker result to `path` and measures the copy. */
-  importFile(sourceUri: string, path: string): Promise<StoredFile>;
+  /** Copies a picker result to `path`. */
+  importFile(sourceUri: string, path: string): Promise<void>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Lists a directory recursively; empty when it does not exist. */
   listFiles(directoryPath: string): Promise<StoredFile[]>;

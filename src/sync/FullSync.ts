@@ -8,9 +8,9 @@ import type { ProjectSync } from './ProjectSync';
 import type { ReadMarkerSync } from './ReadMarkerSync';
 
 // Without a socket, polling is the only way to receive messages.
-export const POLL_INTERVAL_SOCKET_DOWN_MS = 15_000;
+const POLL_INTERVAL_SOCKET_DOWN_MS = 15_000;
 // With a socket, polling only recovers an event that was lost with no later one to reveal it.
-export const POLL_INTERVAL_SOCKET_UP_MS = 60_000;
+const POLL_INTERVAL_SOCKET_UP_MS = 60_000;
 
 /** Polls the project list, which shows what is behind and whether the server is reachable. */
 export class FullSync {

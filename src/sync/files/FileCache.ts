@@ -6,7 +6,7 @@ import type { SyncContext } from '../context';
 import { getCacheDirectory, type RemoteFile } from './filePaths';
 import { selectCurrentPlanFiles, selectRecentPhotoFiles } from './prefetchedFiles';
 
-export const MAX_FILE_CACHE_BYTES = 500 * 1024 * 1024;
+const MAX_FILE_CACHE_BYTES = 500 * 1024 * 1024;
 // More than the largest page image, so that an automatic download never causes an eviction.
 const PREFETCH_RESERVE_BYTES = 20 * 1024 * 1024;
 

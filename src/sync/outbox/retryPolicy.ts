@@ -10,7 +10,7 @@ import type { OutboxItem } from '@/store/outboxItem';
 
 const MAX_ATTEMPT_COUNT = 3;
 
-export interface FailureOutcome {
+interface FailureOutcome {
   item: OutboxItem;
   /** How long the project's queue waits before its next request. */
   delayMs: number;

@@ -9,7 +9,7 @@ export const USERS_KEY_PREFIX = `${STORAGE_FORMAT_VERSION}/users/`;
 /** `cache` can be fetched again; the other sections hold input that exists nowhere else. */
 export type StorageSection = 'outbox' | 'drafts' | 'readMarkers' | 'cache';
 
-export interface StoredEntry<Value> {
+interface StoredEntry<Value> {
   /** The key within the section. */
   key: string;
   json: string;
