@@ -1,9 +1,10 @@
+import { Emitter } from '@/lib/Emitter';
 import type { SystemLinks, Unsubscribe } from '@/services/types';
 
 export class FakeSystemLinks implements SystemLinks {
   readonly openedUrls: string[] = [];
   settingsOpenCount = 0;
-  private readonly listeners = new Set<(url: string) => void>();
+  private readonly urlReceived = new Emitter<string>();
 
   async openUrl(url: string): Promise<void> {
     this.openedUrls.push(url);
@@ -21,11 +22,10 @@ export class FakeSystemLinks implements SystemLinks {
       window.history.replaceState(null, '', '/');
       listener(`chalkline:/${pathname}`);
     }
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.urlReceived.subscribe(listener);
   }
 
   emitIncomingUrl(url: string): void {
-    this.listeners.forEach((listener) => listener(url));
+    this.urlReceived.emit(url);
   }
 }

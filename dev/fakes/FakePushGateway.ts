@@ -1,3 +1,4 @@
+import { Emitter } from '@/lib/Emitter';
 import type {
   DevicePlatform,
   DeviceToken,
@@ -9,7 +10,7 @@ import type {
 /** Logs each call, and delivers the notifications that a developer or a test emits. */
 export class FakePushGateway implements PushGateway {
   deviceToken: DeviceToken | null = null;
-  private readonly listeners = new Set<(notification: PushNotification) => void>();
+  private readonly notificationReceived = new Emitter<PushNotification>();
 
   constructor(private readonly logMessage: (message: string) => void = console.info) {}
 
@@ -24,12 +25,11 @@ export class FakePushGateway implements PushGateway {
   }
 
   onReceive(listener: (notification: PushNotification) => void): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.notificationReceived.subscribe(listener);
   }
 
   emitNotification(notification: PushNotification): void {
     this.logMessage(`FakePushGateway: emitted a notification, projectId=${notification.projectId}`);
-    this.listeners.forEach((listener) => listener(notification));
+    this.notificationReceived.emit(notification);
   }
 }

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { DEFAULT_PASSWORD } from './TestUser';
+
 export interface Login {
   email: string;
   password: string;
@@ -75,7 +77,7 @@ export class Phone {
   async submitSignUp(name: string, email: string) {
     await this.getField('Your name').fill(name);
     await this.getField('E-mail').fill(email);
-    await this.getField('Password').fill('level-and-plumb');
+    await this.getField('Password').fill(DEFAULT_PASSWORD);
     await this.pressButton('Create account');
   }
 

@@ -10,7 +10,7 @@ import type { AuthResult, DocumentKind, InviteRole, Message, Project } from '@/a
 
 import { API_URL } from './environment';
 
-const DEFAULT_PASSWORD = 'level-and-plumb';
+export const DEFAULT_PASSWORD = 'level-and-plumb';
 const services = { apiUrl: API_URL, fetch };
 const publicApi = createApiClient(services);
 

@@ -32,6 +32,11 @@ const CURSOR_PAGING = {
   getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor,
 };
 
+/** The results of every loaded page; undefined until the first page has loaded. */
+export function flattenPages<Result>(data: { pages: { results: Result[] }[] } | undefined) {
+  return data?.pages.flatMap((page) => page.results);
+}
+
 export function buildMembersQuery(api: ApiClient, projectId: string) {
   return queryOptions({
     queryKey: getTopicKey(projectId, 'members'),

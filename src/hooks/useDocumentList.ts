@@ -4,7 +4,7 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { buildDocumentsQuery, type DocumentFilter } from '@/api/queries';
+import { buildDocumentsQuery, type DocumentFilter, flattenPages } from '@/api/queries';
 import type { DocumentListItem } from '@/api/types';
 import { matchesQuery } from '@/lib/search';
 
@@ -12,16 +12,10 @@ import { usePlans } from './usePlans';
 import { useProjectId } from './useProject';
 import { useSession } from './useSession';
 
-type DocumentPages = InfiniteData<{ results: DocumentListItem[] }>;
-
-interface DocumentList {
+interface DocumentListState {
   /** Undefined while there is nothing to show, neither fetched nor cached. */
   items: DocumentListItem[] | undefined;
-  query: UseInfiniteQueryResult<DocumentPages>;
-}
-
-function flattenPages(data: DocumentPages | undefined): DocumentListItem[] | undefined {
-  return data?.pages.flatMap((page) => page.results);
+  query: UseInfiniteQueryResult<InfiniteData<{ results: DocumentListItem[] }>>;
 }
 
 function matchesFilter(
@@ -33,7 +27,7 @@ function matchesFilter(
 }
 
 /** Until the server answers, and offline, `filter` is applied to the lists that are on the device. */
-export function useDocumentList(filter: DocumentFilter): DocumentList {
+export function useDocumentList(filter: DocumentFilter): DocumentListState {
   const projectId = useProjectId();
   const { api, queryClient } = useSession();
   const query = useInfiniteQuery(buildDocumentsQuery(api, projectId, filter));

@@ -1,3 +1,5 @@
+import { getOrCreate } from './collections';
+
 /** Calls `listener` when `signal` aborts, at once if it already has. Returns the unsubscriber. */
 export function onAbort(signal: AbortSignal, listener: () => void): () => void {
   if (signal.aborted) listener();
@@ -45,9 +47,7 @@ export function coalesceCalls<Args extends string[]>(
       nextRuns.delete(key);
       return task(...args);
     };
-    const nextRun = nextRuns.get(key) ?? queue.runTask(key, startRun);
-    nextRuns.set(key, nextRun);
-    return nextRun;
+    return getOrCreate(nextRuns, key, () => queue.runTask(key, startRun));
   };
 }
 

@@ -1,9 +1,11 @@
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 
+import { Emitter } from '@/lib/Emitter';
+
 import type { BooleanSource } from './types';
 
 export function createConnectivity(foreground: BooleanSource): BooleanSource {
-  const listeners = new Set<(isConnected: boolean) => void>();
+  const networkChanged = new Emitter<boolean>();
   let currentState: NetInfoState | undefined;
 
   // The default reachability probe on iOS polls a Google URL.
@@ -12,7 +14,7 @@ export function createConnectivity(foreground: BooleanSource): BooleanSource {
     const previousState = currentState;
     currentState = state;
     if (hasNetworkChanged(previousState, state)) {
-      listeners.forEach((listener) => listener(isConnected(state)));
+      networkChanged.emit(isConnected(state));
     }
   });
   // iOS does not deliver the network changes that happen while the app is suspended.
@@ -24,10 +26,7 @@ export function createConnectivity(foreground: BooleanSource): BooleanSource {
 
   return {
     getValue: () => isConnected(currentState),
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: (listener) => networkChanged.subscribe(listener),
   };
 }
 

@@ -5,6 +5,7 @@ import type { DocumentListItem } from '@/api/types';
 import { MeasurementLinkRow } from '@/components/measurements/MeasurementLinkRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { NoResults } from '@/components/ui/NoResults';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionedList } from '@/components/ui/SectionedList';
 import { useDocumentList } from '@/hooks/useDocumentList';
@@ -30,12 +31,7 @@ export function DocumentList({ filter }: { filter: DocumentFilter }): ReactNode 
   if (!items) return <QueryFallback query={query} errorTitle="Can't load documents" />;
   if (items.length === 0) {
     return filter.query ? (
-      <EmptyState
-        artwork="icon"
-        icon="search"
-        title="No results"
-        message={`No document matches “${filter.query}”.`}
-      />
+      <NoResults message={`No document matches “${filter.query}”.`} />
     ) : (
       <EmptyState
         {...EMPTY_STATES[filter.type ?? 'all']}

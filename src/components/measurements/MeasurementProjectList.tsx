@@ -1,12 +1,14 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { flattenPages } from '@/api/queries';
 import type { MeasurementProject } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
+import { NoResults } from '@/components/ui/NoResults';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { SectionedList } from '@/components/ui/SectionedList';
 import { useAction } from '@/hooks/useAction';
@@ -28,19 +30,12 @@ export function MeasurementProjectList({
   onSelect,
 }: MeasurementProjectListProps): ReactNode {
   const refresh = useAction(() => query.refetch());
-  const projects = query.data?.pages.flatMap((page) => page.results);
+  const projects = flattenPages(query.data);
 
   if (!projects)
     return <QueryFallback query={query} errorTitle="Can't reach measurement account" />;
   if (projects.length === 0 && searchQuery) {
-    return (
-      <EmptyState
-        artwork="icon"
-        icon="search"
-        title="No results"
-        message={`No measurement project matches “${searchQuery}”.`}
-      />
-    );
+    return <NoResults message={`No measurement project matches “${searchQuery}”.`} />;
   }
   if (projects.length === 0) {
     return (

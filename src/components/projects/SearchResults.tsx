@@ -1,10 +1,10 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { buildMessageSearchQuery } from '@/api/queries';
+import { buildMessageSearchQuery, flattenPages } from '@/api/queries';
 import type { Message, Project } from '@/api/types';
 import { summarizeMessage } from '@/components/chat/messageText';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { NoResults } from '@/components/ui/NoResults';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { SectionedList } from '@/components/ui/SectionedList';
 import { Spinner } from '@/components/ui/Spinner';
@@ -43,7 +43,7 @@ export function SearchResults({ projects, query }: SearchResultsProps): ReactNod
     .map((project) => ({ project }));
   const messages = hasFailed
     ? searchCachedMessages(stores, query)
-    : (search.data?.pages.flatMap((page) => page.results) ?? []);
+    : (flattenPages(search.data) ?? []);
   const messageResults = messages.flatMap((message) => {
     const project = projects.find(({ id }) => id === message.projectId);
     return project ? { project, message } : [];
@@ -51,14 +51,7 @@ export function SearchResults({ projects, query }: SearchResultsProps): ReactNod
   const results: SearchResult[] = [...projectResults, ...messageResults];
 
   if (results.length === 0 && !isSearching && !hasFailed) {
-    return (
-      <EmptyState
-        artwork="icon"
-        icon="search"
-        title="No results"
-        message={`No project or message matches “${query}”.`}
-      />
-    );
+    return <NoResults message={`No project or message matches “${query}”.`} />;
   }
   return (
     <SectionedList

@@ -1,6 +1,6 @@
 import { ApiError } from '@/api/errors';
 import { coalesceCalls } from '@/lib/async';
-import { sumBy } from '@/lib/collections';
+import { getOrCreate, sumBy } from '@/lib/collections';
 
 import type { SyncContext } from '../context';
 import { getCacheDirectory, type RemoteFile } from './filePaths';
@@ -31,9 +31,7 @@ export class FileCache {
   async fetchFile(file: RemoteFile): Promise<void> {
     this.accessTimesMs.set(file.path, Date.now());
     if (this.hasFile(file)) return;
-    const download = this.downloads.get(file.path) ?? this.downloadFile(file);
-    this.downloads.set(file.path, download);
-    await download;
+    await getOrCreate(this.downloads, file.path, () => this.downloadFile(file));
   }
 
   /** Downloads the current plans and then recent photos, one image at a time, until the cache is full. */

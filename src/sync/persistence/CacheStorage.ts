@@ -1,4 +1,4 @@
-import { sumBy } from '@/lib/collections';
+import { getOrCreate, sumBy } from '@/lib/collections';
 import { selectActivities } from '@/store/projectActivity';
 
 import type { SyncContext } from '../context';
@@ -95,8 +95,8 @@ export class CacheStorage {
   }
 
   private setEntrySize(projectId: string, name: string, sizeBytes: number): void {
-    const sizes = this.entrySizes.get(projectId) ?? new Map<string, number>();
+    const sizes = getOrCreate(this.entrySizes, projectId, () => new Map<string, number>());
     this.totalBytes += sizeBytes - (sizes.get(name) ?? 0);
-    this.entrySizes.set(projectId, sizes.set(name, sizeBytes));
+    sizes.set(name, sizeBytes);
   }
 }
