@@ -51,7 +51,7 @@ test('a message turns read, and its info names the reader', async ({ job, openJo
   await openJobChat(job.client);
 
   await expect(ownerPhone.getDeliveryState(TEXT, 'Read')).toBeVisible();
-  await ownerPhone.pressAndHold(ownerPhone.getText(TEXT));
+  await ownerPhone.longPressElement(ownerPhone.getText(TEXT));
   await ownerPhone.pressButton('Info');
   await expect(ownerPhone.page.getByRole('menu')).toContainText(
     /Read by.*Dana Smith.*Not read yet.*Marco Ruiz/,
@@ -89,7 +89,7 @@ test('a reply from the long-press menu quotes the original', async ({ job, openJ
   const ownerPhone = await openJobChat(job.owner);
   const clientPhone = await openJobChat(job.client);
 
-  await ownerPhone.pressAndHold(ownerPhone.getText('When does the tile come?'));
+  await ownerPhone.longPressElement(ownerPhone.getText('When does the tile come?'));
   await ownerPhone.pressButton('Reply');
   await ownerPhone.sendText(TEXT);
 
@@ -115,7 +115,7 @@ test('a deleted message is replaced in the chat and in quotes', async ({ job, op
   const ownerPhone = await openJobChat(job.owner);
   const clientPhone = await openJobChat(job.client);
 
-  await ownerPhone.pressAndHold(ownerPhone.getDeliveryState('Gate code is 4471', 'Read'));
+  await ownerPhone.longPressElement(ownerPhone.getDeliveryState('Gate code is 4471', 'Read'));
   await ownerPhone.pressButton('Delete');
   await ownerPhone.pressButton('Delete for everyone');
 

@@ -1,14 +1,14 @@
-import { captureScreen, getDemoLogin } from './capture';
 import { loadDemoData } from '../support/environment';
 import { failRequests, stallRequests } from '../support/network';
 import { getFixturePath, PROJECT_NAME, test } from '../support/test';
+import { captureScreen, getDemoLogin } from './capture';
 
 test.beforeAll(loadDemoData);
 
 test('as the owner', async ({ openJobChat }) => {
   const phone = await openJobChat(getDemoLogin('alex'));
   await captureScreen(phone, 'chat-owner');
-  await phone.pressAndHold(phone.getText('Tile arrives Tuesday'));
+  await phone.longPressElement(phone.getText('Tile arrives Tuesday'));
   await captureScreen(phone, 'chat-message-menu');
   await phone.pressButton('Reply');
   await captureScreen(phone, 'chat-reply');
@@ -19,7 +19,7 @@ test('as the owner', async ({ openJobChat }) => {
 
 test('message info', async ({ openJobChat }) => {
   const phone = await openJobChat(getDemoLogin('alex'));
-  await phone.pressAndHold(phone.getText('Tile arrives Tuesday'));
+  await phone.longPressElement(phone.getText('Tile arrives Tuesday'));
   await phone.pressButton('Info');
   await captureScreen(phone, 'chat-message-info');
 });

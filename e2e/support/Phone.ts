@@ -54,7 +54,7 @@ export class Phone {
     await this.page.getByRole('tab', { name }).click();
   }
 
-  async pressAndHold(locator: Locator) {
+  async longPressElement(locator: Locator) {
     await locator.click({ delay: LONG_PRESS_MS });
   }
 

@@ -23,7 +23,7 @@ export class ApiError extends RequestError {
   }
 }
 
-export function getErrorCode(error: unknown): ErrorCode | null {
+export function getApiErrorCode(error: unknown): ErrorCode | null {
   return error instanceof ApiError ? error.code : null;
 }
 

@@ -22,14 +22,14 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
 }
 
 /** "Dana", "Dana and Sam", "Dana, Sam and Lee". */
-export function joinNames(names: string[]): string {
-  return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+export function formatList(items: string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
 
 /** `{ photo: 2, file: 1, plan: 0 }` becomes "2 photos and 1 file". */
 export function joinCounts(countsByNoun: Record<string, number>): string {
   const nonzeroCounts = Object.entries(countsByNoun).filter(([, count]) => count > 0);
-  return joinNames(nonzeroCounts.map(([noun, count]) => formatCount(count, noun)));
+  return formatList(nonzeroCounts.map(([noun, count]) => formatCount(count, noun)));
 }
 
 export function splitWords(text: string): string[] {

@@ -1,7 +1,7 @@
 import { Paths } from 'expo-file-system';
 
 import { downloadFile } from './downloadFile';
-import { getDocumentFile } from './fileLocations';
+import { resolveFile } from './fileLocations';
 import type { DownloadRequest } from './types';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
@@ -44,7 +44,7 @@ test('writes the response body to path', async () => {
   mockResponse();
 
   expect(await downloadFile(request)).toEqual({ status: 200, sizeBytes: 4 });
-  expect(getDocumentFile(request.path).textSync()).toBe('plan');
+  expect(resolveFile(request.path).textSync()).toBe('plan');
 });
 
 test('reports progress for each chunk', async () => {
@@ -61,7 +61,7 @@ test('creates path only when the body is complete', async () => {
 
   await downloadFile({
     ...request,
-    onProgress: () => existsAtProgress.push(getDocumentFile(request.path).exists),
+    onProgress: () => existsAtProgress.push(resolveFile(request.path).exists),
   });
 
   expect(existsAtProgress).toEqual([false, false]);

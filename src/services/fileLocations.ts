@@ -8,22 +8,23 @@ const LIBRARY_CACHE_DIRECTORY_NAMES = [
   'uploads',
 ];
 
-export function getDocumentUri(path: string): string {
+/** The absolute URI of a `FileStore` path. */
+export function resolveUri(path: string): string {
   // `Paths.join` leaves characters such as `[` unescaped, which Android's URI parser rejects.
   return Paths.document.uri + path.split('/').map(encodeURIComponent).join('/');
 }
 
-export function getDocumentFile(path: string): File {
-  return new File(getDocumentUri(path));
+export function resolveFile(path: string): File {
+  return new File(resolveUri(path));
 }
 
-export function getDocumentDirectory(path: string): Directory {
-  return new Directory(getDocumentUri(path));
+export function resolveDirectory(path: string): Directory {
+  return new Directory(resolveUri(path));
 }
 
 /** Inside the document directory, so that completing a download is an atomic rename. */
 export function getPartialDownloadDirectory(): Directory {
-  return getDocumentDirectory('partial-downloads');
+  return resolveDirectory('partial-downloads');
 }
 
 export function getSharingDirectory(): Directory {

@@ -1,33 +1,33 @@
 import { Directory, File } from 'expo-file-system';
 
 import {
-  getDocumentDirectory,
-  getDocumentFile,
-  getDocumentUri,
   getTemporaryDirectories,
+  resolveDirectory,
+  resolveFile,
+  resolveUri,
 } from './fileLocations';
 import type { FileStore, StoredFile } from './types';
 
 export const fileStore: FileStore = {
-  getUri: getDocumentUri,
+  getUri: resolveUri,
 
   async importFile(sourceUri, path) {
-    const file = getDocumentFile(path);
+    const file = resolveFile(path);
     createParentDirectory(file);
     await new File(sourceUri).copy(file, { overwrite: true });
   },
 
   moveFile: (sourcePath, destinationPath) =>
-    moveIntoFileStore(getDocumentFile(sourcePath), destinationPath),
+    moveIntoFileStore(resolveFile(sourcePath), destinationPath),
 
   async listFiles(directoryPath) {
-    const directory = getDocumentDirectory(directoryPath);
+    const directory = resolveDirectory(directoryPath);
     return directory.exists ? listFilesRecursively(directory, directoryPath) : [];
   },
 
   async deletePath(path) {
-    deleteIfPresent(getDocumentDirectory(path));
-    deleteIfPresent(getDocumentFile(path));
+    deleteIfPresent(resolveDirectory(path));
+    deleteIfPresent(resolveFile(path));
   },
 
   async deleteTemporaryFiles() {
@@ -40,7 +40,7 @@ export async function getFileSize(uri: string): Promise<number> {
 }
 
 export async function moveIntoFileStore(source: File, path: string): Promise<void> {
-  const destination = getDocumentFile(path);
+  const destination = resolveFile(path);
   createParentDirectory(destination);
   await source.move(destination, { overwrite: true });
 }

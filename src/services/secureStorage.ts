@@ -1,7 +1,7 @@
 import type { File } from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 
-import { getDocumentFile } from './fileLocations';
+import { resolveFile } from './fileLocations';
 import type { SecureStorage } from './types';
 
 // Readable when the screen locks during a sync, and never restored to another phone.
@@ -11,7 +11,7 @@ const OPTIONS: SecureStore.SecureStoreOptions = {
 
 /** The iOS keychain survives an uninstall; this file shows that `key` is from this installation. */
 function getInstallMarker(key: string): File {
-  return getDocumentFile(`install-markers/${key}`);
+  return resolveFile(`install-markers/${key}`);
 }
 
 export const secureStorage: SecureStorage = {

@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { getDocumentFile } from './fileLocations';
+import { resolveFile } from './fileLocations';
 import { sharing } from './sharing';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -12,7 +12,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 /** Returns the file that the share sheet receives. */
 async function shareStoredFile(path: string, content: string) {
-  getDocumentFile(path).write(content);
+  resolveFile(path).write(content);
   await sharing.shareFile({ path, fileName: 'plan.pdf', mimeType: 'application/pdf' });
   return new File(jest.mocked(shareAsync).mock.lastCall![0]);
 }
@@ -45,5 +45,5 @@ test('keeps two files with the same name separate', async () => {
 test('leaves the stored file at its path', async () => {
   await shareStoredFile('a', 'v1');
 
-  expect(getDocumentFile('a').exists).toBe(true);
+  expect(resolveFile('a').exists).toBe(true);
 });

@@ -4,7 +4,7 @@ import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { getDocumentFile, getSharingDirectory } from './fileLocations';
+import { getSharingDirectory, resolveFile } from './fileLocations';
 import { sanitizeFileName } from './fileNames';
 import type { Sharing } from './types';
 
@@ -24,7 +24,7 @@ export const sharing: Sharing = {
     const directory = new Directory(getSharingDirectory(), copyId);
     directory.create({ intermediates: true });
     const copy = new File(directory, copyId);
-    await getDocumentFile(path).copy(copy);
+    await resolveFile(path).copy(copy);
     // Unlike the `File` constructor, `rename` escapes every character that a URI forbids.
     copy.rename(sanitizeFileName(fileName));
     await shareAsync(copy.uri, { mimeType, dialogTitle: fileName });

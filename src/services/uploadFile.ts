@@ -1,11 +1,11 @@
 import { UploadType } from 'expo-file-system';
 
-import { getDocumentFile } from './fileLocations';
+import { resolveFile } from './fileLocations';
 import type { UploadRequest } from './types';
 
 /** Streams the file from disk in native code; `fetch` would hold the whole body in memory. */
 export async function uploadFile(request: UploadRequest): Promise<Response> {
-  const { body, status, headers } = await getDocumentFile(request.path).upload(request.url, {
+  const { body, status, headers } = await resolveFile(request.path).upload(request.url, {
     httpMethod: request.method,
     headers: request.headers,
     uploadType: UploadType.MULTIPART,

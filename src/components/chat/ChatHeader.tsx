@@ -11,7 +11,7 @@ import { useEntry } from '@/hooks/useEntry';
 import { useMembers } from '@/hooks/useMembers';
 import { useProject, useProjectId } from '@/hooks/useProject';
 import { useSession } from '@/hooks/useSession';
-import { formatCount, getFirstName, joinDetails, joinNames } from '@/lib/text';
+import { formatCount, formatList, getFirstName, joinDetails } from '@/lib/text';
 
 function describeMembers(members: Member[]): string {
   if (members.length === 0) return 'Project details';
@@ -33,7 +33,7 @@ function ChatSubtitle(): ReactNode {
   if (typingNames.length > 0) {
     return (
       <Text variant="caption" weight="semibold" color="link" numberOfLines={1}>
-        {`${joinNames(typingNames)} ${typingNames.length === 1 ? 'is' : 'are'} typing…`}
+        {`${formatList(typingNames)} ${typingNames.length === 1 ? 'is' : 'are'} typing…`}
       </Text>
     );
   }

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import { getErrorCode } from '@/api/errors';
+import { getApiErrorCode } from '@/api/errors';
 import type { ErrorCode } from '@/api/types';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -53,7 +53,7 @@ export function MeasurementProblem({
 }): ReactNode {
   const navigation = useAppNavigation();
   const retry = useAction(onRetry);
-  const code = getErrorCode(error);
+  const code = getApiErrorCode(error);
   const { connectLabel, canRetry, ...emptyState } = (code && PROBLEMS[code]) ?? UNREACHABLE;
   return (
     <>

@@ -18,7 +18,7 @@ import { usePostToChat } from '@/hooks/usePostToChat';
 import { useProject } from '@/hooks/useProject';
 import { useSubmittableForm } from '@/hooks/useSubmittableForm';
 import { type AmountProblem, formatSignedAmount, parseAmount, toCreditAmount } from '@/lib/money';
-import { joinNames } from '@/lib/text';
+import { formatList } from '@/lib/text';
 import type { PickedFile } from '@/services/types';
 
 // For a locale without a region, which names no currency.
@@ -53,7 +53,7 @@ function applyKind(amount: string, kind: AmountKind): string {
 function describeRequest(clientNames: string[] | undefined, formattedAmount = 'it'): string {
   if (clientNames?.length === 0)
     return `This project has no client yet to approve ${formattedAmount}.`;
-  return `${joinNames(clientNames ?? ['The client'])} will be asked to approve ${formattedAmount}.`;
+  return `${formatList(clientNames ?? ['The client'])} will be asked to approve ${formattedAmount}.`;
 }
 
 export function ChangeOrderFormScreen(): ReactNode {

@@ -1,6 +1,6 @@
 import {
   ApiError,
-  getErrorCode,
+  getApiErrorCode,
   isRefusal,
   ServerUnreachableError,
   TokenRefreshError,
@@ -30,7 +30,7 @@ export function applyRetryPolicy(item: OutboxItem, error: unknown): FailureOutco
   const attemptCount = item.attemptCount + 1;
   const isRefused = isRefusal(error);
   if (isRefused || attemptCount >= MAX_ATTEMPT_COUNT) {
-    const failureCode = isRefused ? getErrorCode(error) : null;
+    const failureCode = isRefused ? getApiErrorCode(error) : null;
     const failedItem: OutboxItem = { ...item, attemptCount, state: 'failed', failureCode };
     return { item: failedItem, delayMs: 0, isServerUnreachable };
   }
