@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useMessagePreview } from '@/components/chat/useMessagePreview';
+import { useMessagePreview } from '@/components/messages/useMessagePreview';
 import { IconButton } from '@/components/ui/IconButton';
 import { InitialsTile } from '@/components/ui/InitialsTile';
 import { ListRow } from '@/components/ui/ListRow';

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChangeOrder } from '@/api/types';
-import { Bubble, useCardWidth } from '@/components/chat/Bubble';
-import { BubbleButton } from '@/components/chat/BubbleButton';
 import { useChatActions } from '@/components/chat/chatActions';
-import { MessageMeta } from '@/components/chat/MessageMeta';
-import { SenderName } from '@/components/chat/SenderName';
 import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
 import { UploadProgress } from '@/components/documents/UploadProgress';
+import { Bubble, useCardWidth } from '@/components/messages/Bubble';
+import { BubbleButton } from '@/components/messages/BubbleButton';
+import { MessageMeta } from '@/components/messages/MessageMeta';
+import { SenderName } from '@/components/messages/SenderName';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';

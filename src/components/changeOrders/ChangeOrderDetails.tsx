@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChangeOrder } from '@/api/types';
-import { LinkedText } from '@/components/chat/LinkedText';
 import { DownloadStatus } from '@/components/documents/DownloadStatus';
 import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
 import { describeDocumentSize } from '@/components/documents/fileTypes';
+import { LinkedText } from '@/components/messages/LinkedText';
 import { Card } from '@/components/ui/Card';
 import type { IconName } from '@/components/ui/Icon';
 import { IconTile } from '@/components/ui/IconTile';

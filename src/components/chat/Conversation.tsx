@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useMemo } from 'react';
 
+import { MessageList } from '@/components/messageList/MessageList';
 import { ErrorState } from '@/components/ui/ErrorState';
 import type { ChatPosition } from '@/hooks/useChatPosition';
 import { useEntry } from '@/hooks/useEntry';
@@ -10,7 +11,6 @@ import { buildChatRows } from '@/store/chatRows';
 
 import { ChatSkeleton } from './ChatSkeleton';
 import { EmptyChat } from './EmptyChat';
-import { MessageList } from './MessageList';
 
 /** The message list, or the loading, error or empty state in its place. */
 export function Conversation({ position }: { position: ChatPosition }): ReactNode {

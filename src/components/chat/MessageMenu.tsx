@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { readData } from '@/api/client';
 import type { Message } from '@/api/types';
+import { summarizeMessage } from '@/components/messages/messageText';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useCopyText } from '@/hooks/useCopyText';
@@ -10,7 +11,6 @@ import { useSession } from '@/hooks/useSession';
 
 import { useChatActions } from './chatActions';
 import { MessageInfoSheet } from './MessageInfoSheet';
-import { summarizeMessage } from './messageText';
 
 interface MessageMenuProps {
   message: Message;

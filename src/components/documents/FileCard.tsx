@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Bubble, useCardWidth } from '@/components/chat/Bubble';
-import { BubbleButton } from '@/components/chat/BubbleButton';
-import { MessageBody } from '@/components/chat/MessageBody';
-import { MessageMeta } from '@/components/chat/MessageMeta';
-import { SenderName } from '@/components/chat/SenderName';
+import { Bubble, useCardWidth } from '@/components/messages/Bubble';
+import { BubbleButton } from '@/components/messages/BubbleButton';
+import { MessageBody } from '@/components/messages/MessageBody';
+import { MessageMeta } from '@/components/messages/MessageMeta';
+import { SenderName } from '@/components/messages/SenderName';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { shortenFileName } from '@/lib/text';

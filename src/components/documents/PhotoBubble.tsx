@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Bubble, useCardWidth } from '@/components/chat/Bubble';
-import { BubbleButton } from '@/components/chat/BubbleButton';
-import { MessageBody } from '@/components/chat/MessageBody';
-import { useMessageFrame } from '@/components/chat/messageFrame';
-import { MessageMeta } from '@/components/chat/MessageMeta';
-import { SenderName } from '@/components/chat/SenderName';
+import { Bubble, useCardWidth } from '@/components/messages/Bubble';
+import { BubbleButton } from '@/components/messages/BubbleButton';
+import { MessageBody } from '@/components/messages/MessageBody';
+import { useMessageFrame } from '@/components/messages/messageFrame';
+import { MessageMeta } from '@/components/messages/MessageMeta';
+import { SenderName } from '@/components/messages/SenderName';
 import { FillImage } from '@/components/ui/FillImage';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';

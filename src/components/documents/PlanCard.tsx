@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Bubble, useCardWidth } from '@/components/chat/Bubble';
-import { BubbleButton } from '@/components/chat/BubbleButton';
-import { CardFooter } from '@/components/chat/CardFooter';
-import { LinkedText } from '@/components/chat/LinkedText';
-import { SenderName } from '@/components/chat/SenderName';
+import { Bubble, useCardWidth } from '@/components/messages/Bubble';
+import { BubbleButton } from '@/components/messages/BubbleButton';
+import { CardFooter } from '@/components/messages/CardFooter';
+import { LinkedText } from '@/components/messages/LinkedText';
+import { SenderName } from '@/components/messages/SenderName';
 import { Text } from '@/components/ui/Text';
 
 import { UploadProgress } from './UploadProgress';

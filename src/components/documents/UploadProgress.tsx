@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useMessageFrame } from '@/components/chat/messageFrame';
+import { useMessageFrame } from '@/components/messages/messageFrame';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { TextButton } from '@/components/ui/TextButton';
 import { useEntry } from '@/hooks/useEntry';

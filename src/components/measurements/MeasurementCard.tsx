@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import type { MeasurementLink } from '@/api/types';
 import { BlueprintGrid } from '@/components/art/BlueprintGrid';
-import { Bubble, useCardWidth } from '@/components/chat/Bubble';
-import { BubbleButton } from '@/components/chat/BubbleButton';
-import { CardFooter } from '@/components/chat/CardFooter';
-import { LinkedText } from '@/components/chat/LinkedText';
-import { SenderName } from '@/components/chat/SenderName';
+import { Bubble, useCardWidth } from '@/components/messages/Bubble';
+import { BubbleButton } from '@/components/messages/BubbleButton';
+import { CardFooter } from '@/components/messages/CardFooter';
+import { LinkedText } from '@/components/messages/LinkedText';
+import { SenderName } from '@/components/messages/SenderName';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppNavigation } from '@/hooks/useAppNavigation';

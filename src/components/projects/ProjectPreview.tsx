@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useMessagePreview } from '@/components/chat/useMessagePreview';
+import { useMessagePreview } from '@/components/messages/useMessagePreview';
 import { Icon } from '@/components/ui/Icon';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useEntry } from '@/hooks/useEntry';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Message, Project } from '@/api/types';
-import { useMessagePreview } from '@/components/chat/useMessagePreview';
+import { useMessagePreview } from '@/components/messages/useMessagePreview';
 import { HighlightedText } from '@/components/ui/HighlightedText';
 import { InitialsTile } from '@/components/ui/InitialsTile';
 import { ListRow } from '@/components/ui/ListRow';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { buildMessageSearchQuery, flattenPages } from '@/api/queries';
 import type { Message, Project } from '@/api/types';
-import { summarizeMessage } from '@/components/chat/messageText';
+import { summarizeMessage } from '@/components/messages/messageText';
 import { NoResults } from '@/components/ui/NoResults';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { SectionedList } from '@/components/ui/SectionedList';

@@ -7,11 +7,11 @@ import { type Decision, DecisionDialog } from '@/components/changeOrders/Decisio
 import { PendingDecisionBanner } from '@/components/changeOrders/PendingDecisionBanner';
 import { type ChatActions, ChatActionsContext } from '@/components/chat/chatActions';
 import { ChatHeader } from '@/components/chat/ChatHeader';
-import { Composer } from '@/components/chat/Composer';
 import { Conversation } from '@/components/chat/Conversation';
 import { FailedItemsBanner } from '@/components/chat/FailedItemsBanner';
 import { MessageMenu } from '@/components/chat/MessageMenu';
 import { OutboxItemMenu } from '@/components/chat/OutboxItemMenu';
+import { Composer } from '@/components/composer/Composer';
 import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { Screen } from '@/components/ui/Screen';

@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 
 import type { Message } from '@/api/types';
 import { ChangeOrderCard } from '@/components/changeOrders/ChangeOrderCard';
+import { useChatActions } from '@/components/chat/chatActions';
 import { DocumentBubble } from '@/components/documents/DocumentBubble';
 import { MeasurementCard } from '@/components/measurements/MeasurementCard';
-
-import { BubbleButton } from './BubbleButton';
-import { useChatActions } from './chatActions';
-import { DeletedBubble } from './DeletedBubble';
-import { useMessageFrame } from './messageFrame';
-import { Quote } from './Quote';
-import { TextBubble } from './TextBubble';
+import { BubbleButton } from '@/components/messages/BubbleButton';
+import { DeletedBubble } from '@/components/messages/DeletedBubble';
+import { useMessageFrame } from '@/components/messages/messageFrame';
+import { Quote } from '@/components/messages/Quote';
+import { TextBubble } from '@/components/messages/TextBubble';
 
 /** Picks the bubble or card for a message of the server. */
 export function MessageContent({ message }: { message: Message }): ReactNode {

@@ -4,10 +4,9 @@ import { ChangeOrderCard } from '@/components/changeOrders/ChangeOrderCard';
 import { DocumentBubble } from '@/components/documents/DocumentBubble';
 import { UploadBubble } from '@/components/documents/UploadBubble';
 import { MeasurementCard } from '@/components/measurements/MeasurementCard';
+import { UnsentQuote } from '@/components/messages/Quote';
+import { TextBubble } from '@/components/messages/TextBubble';
 import type { OutboxItem } from '@/store/outboxItem';
-
-import { UnsentQuote } from './Quote';
-import { TextBubble } from './TextBubble';
 
 /** Picks the bubble or card for a post that the server has not confirmed. */
 export function OutboxItemContent({ item: { post, attachment } }: { item: OutboxItem }): ReactNode {

@@ -1,12 +1,13 @@
 import { type ReactNode, type RefObject, useState } from 'react';
 import {
-  Pressable,
   type TextInput as NativeTextInput,
+  Pressable,
   useWindowDimensions,
   View,
 } from 'react-native';
 
 import { useFilePicker } from '@/components/documents/useFilePicker';
+import { UnsentQuote } from '@/components/messages/Quote';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextInput } from '@/components/ui/TextInput';
@@ -19,7 +20,6 @@ import { TEXT_VARIANTS } from '@/theme/tokens';
 import { AttachMenu } from './AttachMenu';
 import { ComposerHint } from './ComposerHint';
 import { QuickReplies } from './QuickReplies';
-import { UnsentQuote } from './Quote';
 
 const MAX_LINE_COUNT = 6;
 const INPUT_VERTICAL_PADDING = 3;

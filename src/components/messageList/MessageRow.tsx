@@ -2,16 +2,16 @@ import clsx from 'clsx';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useChatActions } from '@/components/chat/chatActions';
+import { type MessageFrame, MessageFrameContext } from '@/components/messages/messageFrame';
 import { Avatar } from '@/components/people/Avatar';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSession } from '@/hooks/useSession';
 import type { EntryRow } from '@/store/chatRows';
 import type { Person } from '@/store/people';
 
-import { useChatActions } from './chatActions';
 import { FailedItemBar } from './FailedItemBar';
 import { MessageContent } from './MessageContent';
-import { type MessageFrame, MessageFrameContext } from './messageFrame';
 import { OutboxItemContent } from './OutboxItemContent';
 import { SwipeToReply } from './SwipeToReply';
 

@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { describeErrorCode } from '@/api/errorText';
+import { useMessageFrame } from '@/components/messages/messageFrame';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/useSession';
 import type { OutboxItem } from '@/store/outboxItem';
-
-import { useMessageFrame } from './messageFrame';
 
 export function FailedItemBar({ item }: { item: OutboxItem }): ReactNode {
   const { sync } = useSession();

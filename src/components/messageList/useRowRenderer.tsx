@@ -1,6 +1,7 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback } from 'react';
 
+import { describeSystemEvent } from '@/components/messages/messageText';
 import { useMembers } from '@/hooks/useMembers';
 import { usePeople } from '@/hooks/usePeople';
 import { useProjectId } from '@/hooks/useProject';
@@ -8,7 +9,6 @@ import { useSession } from '@/hooks/useSession';
 import type { ChatRow } from '@/store/chatRows';
 
 import { MessageRow } from './MessageRow';
-import { describeSystemEvent } from './messageText';
 import { DaySeparator, SystemNotice, UnreadDivider } from './NoticeRows';
 
 /** Returns the list's `renderItem`, which adds senders and read states to the rows. */
