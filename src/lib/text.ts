@@ -49,33 +49,3 @@ export function getInitials(name: string): string {
 export function toPlainPunctuation(text: string): string {
   return text.replace(/[“”″]/g, '"').replace(/[‘’′]/g, "'").replace(/[–—]/g, '-');
 }
-
-/** Mirrors the server's `normalize_name`, so that the form can predict the version offline. */
-export function isSamePlanName(a: string, b: string): boolean {
-  const [keyA, keyB] = [a, b].map((name) =>
-    splitWords(toPlainPunctuation(name.normalize('NFKC')).toUpperCase())
-      .join(' ')
-      .replace(/(?<!\d) | (?!\d)/g, ''),
-  );
-  return keyA === keyB;
-}
-
-export function formatFileSize(sizeBytes: number): string {
-  const kilobytes = Math.ceil(sizeBytes / 1024);
-  if (kilobytes < 1000) return `${kilobytes} KB`;
-  return `${(kilobytes / 1024).toLocaleString(undefined, { maximumFractionDigits: 1 })} MB`;
-}
-
-const FILE_NAME_HEAD_LENGTH = 26;
-const FILE_NAME_TAIL_LENGTH = 12;
-
-/** Shortens a long name in the middle, so that its extension stays visible. */
-export function shortenFileName(fileName: string): string {
-  const characters = Array.from(fileName);
-  if (characters.length <= FILE_NAME_HEAD_LENGTH + FILE_NAME_TAIL_LENGTH + 1) return fileName;
-  return [
-    ...characters.slice(0, FILE_NAME_HEAD_LENGTH),
-    '…',
-    ...characters.slice(-FILE_NAME_TAIL_LENGTH),
-  ].join('');
-}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { ChangeOrder } from '@/api/types';
 import { useChatActions } from '@/components/chat/chatActions';
-import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
+import { DocumentThumbnail } from '@/components/documents/DocumentThumbnail';
 import { UploadProgress } from '@/components/documents/UploadProgress';
 import { Bubble, useCardWidth } from '@/components/messages/Bubble';
 import { BubbleButton } from '@/components/messages/BubbleButton';

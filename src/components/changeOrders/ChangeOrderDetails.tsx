@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChangeOrder } from '@/api/types';
+import { DocumentThumbnail } from '@/components/documents/DocumentThumbnail';
 import { DownloadStatus } from '@/components/documents/DownloadStatus';
-import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
 import { describeDocumentSize } from '@/components/documents/fileTypes';
 import { LinkedText } from '@/components/messages/LinkedText';
 import { Card } from '@/components/ui/Card';
@@ -14,11 +14,11 @@ import { Pill } from '@/components/ui/Pill';
 import { RowGroup } from '@/components/ui/RowGroup';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Text } from '@/components/ui/Text';
-import { useOpenDocument } from '@/hooks/useDocumentFiles';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { usePeople } from '@/hooks/usePeople';
 import { formatFullDateAndTime } from '@/lib/dates';
+import { shortenFileName } from '@/lib/files';
 import { isCreditAmount } from '@/lib/money';
-import { shortenFileName } from '@/lib/text';
 
 import { AmountText } from './AmountText';
 import { describeDecision, STATE_PILLS } from './changeOrderStates';

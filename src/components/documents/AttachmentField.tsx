@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { formatFileSize, shortenFileName } from '@/lib/text';
+import { formatFileSize, shortenFileName } from '@/lib/files';
 import type { PickedFile } from '@/services/types';
 
 import { FileThumbnail } from './FileThumbnail';

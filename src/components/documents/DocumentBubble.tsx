@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import type { Document } from '@/api/types';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDownloadProgress, useOpenDocument, useThumbnailUri } from '@/hooks/useDocumentFiles';
+import { useDownloadProgress, useThumbnailUri } from '@/hooks/useDocumentFiles';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 
 import { FileCard } from './FileCard';
 import { describeDocumentSize } from './fileTypes';

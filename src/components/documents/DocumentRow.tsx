@@ -4,14 +4,15 @@ import type { Document, DocumentListItem } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pill } from '@/components/ui/Pill';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useOpenDocument } from '@/hooks/useDocumentFiles';
+import { useCurrentDocument } from '@/hooks/useCurrentDocument';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { usePeople } from '@/hooks/usePeople';
-import { isOutdated, useCurrentDocument } from '@/hooks/usePlans';
 import { formatListTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
+import { isOutdated } from '@/store/plans';
 
+import { DocumentThumbnail } from './DocumentThumbnail';
 import { DownloadStatus } from './DownloadStatus';
-import { DocumentThumbnail } from './FileThumbnail';
 import { describeDocumentSize } from './fileTypes';
 import { getItemTitle } from './getItemTitle';
 

@@ -8,7 +8,7 @@ import { MessageMeta } from '@/components/messages/MessageMeta';
 import { SenderName } from '@/components/messages/SenderName';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { shortenFileName } from '@/lib/text';
+import { shortenFileName } from '@/lib/files';
 
 import { FileThumbnail } from './FileThumbnail';
 import { UploadProgress } from './UploadProgress';

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Document } from '@/api/types';
 import { FillImage } from '@/components/ui/FillImage';
 import { IconTile } from '@/components/ui/IconTile';
-import { useThumbnailUri } from '@/hooks/useDocumentFiles';
 
 import { getFileIcon } from './fileTypes';
 
@@ -22,8 +20,4 @@ export function FileThumbnail({
       <FillImage uri={imageUri} />
     </View>
   );
-}
-
-export function DocumentThumbnail({ document }: { document: Document }): ReactNode {
-  return <FileThumbnail fileName={document.fileName} imageUri={useThumbnailUri(document)} />;
 }

@@ -5,9 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useDownloadProgress, useShareDocument } from '@/hooks/useDocumentFiles';
+import { useDownloadProgress } from '@/hooks/useDocumentFiles';
 import { useSession } from '@/hooks/useSession';
-import { shortenFileName } from '@/lib/text';
+import { useShareDocument } from '@/hooks/useShareDocument';
+import { shortenFileName } from '@/lib/files';
 import { getPageFiles } from '@/sync/files/filePaths';
 
 import { OutdatedPlanBanner } from './OutdatedPlanBanner';

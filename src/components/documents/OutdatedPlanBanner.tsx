@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import type { Document } from '@/api/types';
 import { Banner } from '@/components/ui/Banner';
 import { useLoadedMessage } from '@/hooks/useLoadedMessage';
-import { isOutdated, usePlans } from '@/hooks/usePlans';
+import { usePlans } from '@/hooks/usePlans';
+import { isOutdated } from '@/store/plans';
 
 interface OutdatedPlanBannerProps {
   document: Document;

@@ -5,7 +5,8 @@ import type { Document, DocumentListItem } from '@/api/types';
 import { FillImage } from '@/components/ui/FillImage';
 import { Icon } from '@/components/ui/Icon';
 import { type Paging, SectionedList } from '@/components/ui/SectionedList';
-import { useIsAvailableOffline, useOpenDocument, useThumbnailUri } from '@/hooks/useDocumentFiles';
+import { useIsAvailableOffline, useThumbnailUri } from '@/hooks/useDocumentFiles';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { formatMonth } from '@/lib/dates';
 
 import { getItemTitle } from './getItemTitle';

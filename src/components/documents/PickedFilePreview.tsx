@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FillImage } from '@/components/ui/FillImage';
 import { IconTile } from '@/components/ui/IconTile';
 import { Text } from '@/components/ui/Text';
-import { formatFileSize, shortenFileName } from '@/lib/text';
+import { formatFileSize, shortenFileName } from '@/lib/files';
 import type { PickedFile } from '@/services/types';
 
 import { getFileIcon } from './fileTypes';

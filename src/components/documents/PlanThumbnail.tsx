@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Document } from '@/api/types';
 import { useThumbnailUri } from '@/hooks/useDocumentFiles';
-import { isOutdated } from '@/hooks/usePlans';
+import { isOutdated } from '@/store/plans';
 
 import { PlanImage } from './PlanImage';
 

@@ -1,28 +1,23 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { Document } from '@/api/types';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Pill } from '@/components/ui/Pill';
 import { Text } from '@/components/ui/Text';
-import { useIsAvailableOffline, useOpenDocument } from '@/hooks/useDocumentFiles';
+import { useCurrentDocument } from '@/hooks/useCurrentDocument';
+import { useIsAvailableOffline } from '@/hooks/useDocumentFiles';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { usePeople } from '@/hooks/usePeople';
-import { isOutdated, useCurrentDocument } from '@/hooks/usePlans';
 import { formatDayAndTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
+import { isOutdated, type PlanVersion } from '@/store/plans';
 
 import { describeDocumentSize } from './fileTypes';
 import { PlanThumbnail } from './PlanThumbnail';
 
 /** The large card at the top of a plan's history. */
-export function PlanVersionCard({
-  document: listedDocument,
-  note,
-}: {
-  document: Document;
-  note: string;
-}): ReactNode {
+export function PlanVersionCard({ document: listedDocument, note }: PlanVersion): ReactNode {
   const document = useCurrentDocument(listedDocument);
   const getPerson = usePeople(document.projectId);
   const isAvailableOffline = useIsAvailableOffline(document);

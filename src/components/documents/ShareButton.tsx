@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Document } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
-import { useShareDocument } from '@/hooks/useDocumentFiles';
+import { useShareDocument } from '@/hooks/useShareDocument';
 
 export function ShareButton({ document }: { document: Document }): ReactNode {
   const sharing = useShareDocument();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useServices } from '@/hooks/useServices';
-import { formatFileSize } from '@/lib/text';
+import { formatFileSize } from '@/lib/files';
 import type { OutboxAttachment, Post } from '@/store/outboxItem';
 
 import { FileCard } from './FileCard';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { Document } from '@/api/types';
 import { Pill } from '@/components/ui/Pill';
-import { isOutdated } from '@/hooks/usePlans';
+import { isOutdated } from '@/store/plans';
 
 export function VersionPill({ document }: { document: Document }): ReactNode {
   return isOutdated(document) ? (

@@ -1,6 +1,7 @@
 import type { Document } from '@/api/types';
 import type { IconName } from '@/components/ui/Icon';
-import { formatCount, formatFileSize, joinDetails } from '@/lib/text';
+import { formatFileSize } from '@/lib/files';
+import { formatCount, joinDetails } from '@/lib/text';
 import type { Tone } from '@/theme/tokens';
 
 interface FileIcon {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { DarkScreen } from '@/components/documents/DarkScreen';
 import { FileViewer } from '@/components/documents/FileViewer';
 import { PhotoViewer } from '@/components/documents/PhotoViewer';
-import { useCurrentDocument } from '@/hooks/usePlans';
+import { useCurrentDocument } from '@/hooks/useCurrentDocument';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
 import { getPageFiles } from '@/sync/files/filePaths';

@@ -14,11 +14,12 @@ import { FilterChips } from '@/components/ui/FilterChips';
 import { FormScreen } from '@/components/ui/FormScreen';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useTeamPostProblem } from '@/hooks/usePermissions';
-import { findPlan, usePlans } from '@/hooks/usePlans';
+import { usePlans } from '@/hooks/usePlans';
 import { usePostToChat } from '@/hooks/usePostToChat';
 import { useSubmittableForm } from '@/hooks/useSubmittableForm';
 import type { ScreenProps } from '@/navigation/routes';
 import type { PickedFile } from '@/services/types';
+import { findPlan } from '@/store/plans';
 
 const PLAN_MIME_TYPES = ['application/pdf', 'image/*'];
 // What a picker reports when it does not know the type. The server then judges by the content.

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DocumentThumbnail } from '@/components/documents/FileThumbnail';
+import { DocumentThumbnail } from '@/components/documents/DocumentThumbnail';
 import { PlanVersionCard } from '@/components/documents/PlanVersionCard';
 import { ShareButton } from '@/components/documents/ShareButton';
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { useOpenDocument } from '@/hooks/useDocumentFiles';
+import { useOpenDocument } from '@/hooks/useOpenDocument';
 import { usePermissions } from '@/hooks/usePermissions';
 import { usePlanVersions } from '@/hooks/usePlanVersions';
 import { formatDate } from '@/lib/dates';
