@@ -1,32 +1,9 @@
 import { useShallow } from 'zustand/react/shallow';
 
 import { describeErrorCode } from '@/api/errorText';
-import type { Project } from '@/api/types';
+import { getPermissions, type Permissions } from '@/store/permissions';
 
 import { useProjectValue } from './useProject';
-
-/** What the app offers the user in a project. The server enforces the same rules. */
-export interface Permissions {
-  isOwner: boolean;
-  /** Messages, photos and files. */
-  canPost: boolean;
-  /** Plans, change orders and measurement links. */
-  canPostAsTeam: boolean;
-  /** Inviting, editing the project and changing its members. */
-  canManage: boolean;
-  canDecideChangeOrders: boolean;
-}
-
-function getPermissions({ role, status }: Project): Permissions {
-  const isActive = status === 'active';
-  return {
-    isOwner: role === 'owner',
-    canPost: isActive,
-    canPostAsTeam: isActive && role !== 'client',
-    canManage: isActive && role === 'owner',
-    canDecideChangeOrders: isActive && role === 'client',
-  };
-}
 
 export function usePermissions(): Permissions {
   return useProjectValue(useShallow(getPermissions));

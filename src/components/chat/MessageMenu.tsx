@@ -8,6 +8,7 @@ import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { useCopyText } from '@/hooks/useCopyText';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSession } from '@/hooks/useSession';
+import { canDeleteMessage } from '@/store/permissions';
 
 import { useChatActions } from './chatActions';
 import { MessageInfoSheet } from './MessageInfoSheet';
@@ -20,11 +21,10 @@ interface MessageMenuProps {
 /** The long-press menu of a sent message, and the steps that it leads to. */
 export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
   const { userId, api, sync } = useSession();
-  const { canPost } = usePermissions();
+  const permissions = usePermissions();
   const { startReply } = useChatActions();
   const copyText = useCopyText();
   const [step, setStep] = useState<'menu' | 'info' | 'delete'>('menu');
-  const canDelete = canPost && message.senderId === userId && message.type !== 'changeOrder';
 
   async function deleteMessage(): Promise<void> {
     const request = api.DELETE('/api/v1/messages/{messageId}', {
@@ -39,7 +39,7 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
         <ActionSheet
           title={summarizeMessage(message)}
           actions={[
-            canPost && {
+            permissions.canPost && {
               icon: 'arrow-undo-outline',
               label: 'Reply',
               onPress: () => startReply(message.id),
@@ -55,7 +55,7 @@ export function MessageMenu({ message, onClose }: MessageMenuProps): ReactNode {
               hasNextStep: true,
               onPress: () => setStep('info'),
             },
-            canDelete && {
+            canDeleteMessage(permissions, message, userId) && {
               icon: 'trash-outline',
               label: 'Delete',
               isDestructive: true,

@@ -7,6 +7,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { usePermissions } from '@/hooks/usePermissions';
 import { usePostToChat } from '@/hooks/usePostToChat';
 import { useProjectId } from '@/hooks/useProject';
+import { canRepostItem } from '@/store/permissions';
 
 import { getItemTitle } from './getItemTitle';
 
@@ -19,11 +20,9 @@ export function DocumentMenu({
 }): ReactNode {
   const navigation = useAppNavigation();
   const projectId = useProjectId();
-  const { canPost, canPostAsTeam } = usePermissions();
+  const canRepost = canRepostItem(usePermissions(), item);
   const postToChat = usePostToChat();
-  const { type, document, measurementLink, messageSequence } = item;
-  const canPostAgain =
-    type === 'photo' || type === 'file' ? canPost : canPostAsTeam && !measurementLink?.isDeleted;
+  const { document, measurementLink, messageSequence } = item;
 
   const reposting = useAction(async () => {
     if (document) await postToChat({ type: 'repost', document });
@@ -46,7 +45,7 @@ export function DocumentMenu({
           label: 'Show in chat',
           onPress: () => navigation.popTo('Chat', { projectId, anchorSequence: messageSequence }),
         },
-        canPostAgain && { icon: 'repeat', label: 'Post again', onPress: reposting.run },
+        canRepost && { icon: 'repeat', label: 'Post again', onPress: reposting.run },
       ]}
       onClose={onClose}
     />

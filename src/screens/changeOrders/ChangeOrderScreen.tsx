@@ -15,11 +15,12 @@ import { useLoadedMessage } from '@/hooks/useLoadedMessage';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/navigation/routes';
+import { canWithdrawOrder } from '@/store/permissions';
 
 export function ChangeOrderScreen({ route }: ScreenProps<'ChangeOrder'>): ReactNode {
   const { projectId, changeOrderId } = route.params;
   const { userId, api } = useSession();
-  const { isOwner, canPostAsTeam, canDecideChangeOrders } = usePermissions();
+  const permissions = usePermissions();
   const [decision, setDecision] = useState<Decision | null>(null);
   const query = useQuery(buildChangeOrdersQuery(api, projectId));
   const listedCopy = query.data?.results.find(({ id }) => id === changeOrderId);
@@ -37,13 +38,13 @@ export function ChangeOrderScreen({ route }: ScreenProps<'ChangeOrder'>): ReactN
       </Screen>
     );
   }
-  const canWithdraw = canPostAsTeam && (isOwner || changeOrder.createdBy === userId);
+  const canWithdraw = canWithdrawOrder(permissions, changeOrder, userId);
   return (
     <Screen>
       <ScreenHeader title={`Change order #${changeOrder.number}`} />
       <OfflineBanner />
       <ChangeOrderDetails changeOrder={changeOrder} />
-      {changeOrder.state === 'pending' && (canDecideChangeOrders || canWithdraw) && (
+      {changeOrder.state === 'pending' && (permissions.canDecideChangeOrders || canWithdraw) && (
         <ScreenFooter>
           {canWithdraw ? (
             <WithdrawButton changeOrder={changeOrder} />
