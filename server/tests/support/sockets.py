@@ -1,3 +1,4 @@
+from asgiref.testing import ApplicationCommunicator
 from channels.testing import WebsocketCommunicator
 
 from config.asgi import application
@@ -7,6 +8,11 @@ TIMEOUT_SECONDS = 10
 
 
 class Socket(WebsocketCommunicator):
+    # Channels' versions disable `close_old_connections`, so every thread that a consumer used
+    # would keep its connection until the pool is empty.
+    send_input = ApplicationCommunicator.send_input
+    receive_output = ApplicationCommunicator.receive_output
+
     def __init__(self, access_token):
         subprotocols = ["bearer", access_token] if access_token else []
         super().__init__(application, "/ws", subprotocols=subprotocols)
