@@ -35,8 +35,9 @@ test('a password reset signs out every device and the new password works', async
 
   const resetPage = await phone.page.context().newPage();
   await resetPage.goto((await readEmailsTo(job.owner.email)).match(/http\S+/)![0]);
-  for (const field of await resetPage.locator('[type=password]').all())
+  for (const field of await resetPage.locator('[type=password]').all()) {
     await field.fill(newPassword);
+  }
   await resetPage.getByRole('button').click();
 
   await signedInPhone.getText(/You were signed out/).waitFor();

@@ -58,9 +58,7 @@ export class FakeFileStore implements FileStore {
 
   readBlob(path: string): Blob {
     const file = this.filesByPath.get(path);
-    if (!file) {
-      throw new Error(`no file at path '${path}'`);
-    }
+    if (!file) throw new Error(`no file at path '${path}'`);
     return file.blob;
   }
 

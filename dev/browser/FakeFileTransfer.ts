@@ -27,9 +27,7 @@ export class FakeFileTransfer implements FileTransfer {
 
   async downloadFile(request: DownloadRequest): Promise<DownloadResult> {
     const { status, response } = await sendRequest({ ...request, method: 'GET' });
-    if (status !== 200) {
-      return { status, sizeBytes: 0 };
-    }
+    if (status !== 200) return { status, sizeBytes: 0 };
     const { sizeBytes } = await this.fileStore.writeBlob(request.path, response);
     return { status, sizeBytes };
   }

@@ -21,9 +21,7 @@ export function FakeInAppBrowser({
     fetch(url, { mode: 'no-cors', signal: controller.signal }).then(
       () => setReachableUrl(url),
       () => {
-        if (!controller.signal.aborted) {
-          handleProbeFailure();
-        }
+        if (!controller.signal.aborted) handleProbeFailure();
       },
     );
     return () => controller.abort();
@@ -42,9 +40,7 @@ export function FakeInAppBrowser({
     return () => window.removeEventListener('message', handleMessage);
   }, [shouldLoadUrl]);
 
-  if (reachableUrl !== url) {
-    return null;
-  }
+  if (reachableUrl !== url) return null;
   return (
     <iframe
       ref={iframeRef}

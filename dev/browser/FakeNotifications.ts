@@ -13,9 +13,7 @@ export class FakeNotifications implements Notifications {
 
   /** Each browser profile has one token, as each phone does. */
   async requestDeviceToken(): Promise<DeviceToken | null> {
-    if (this.deniedPermissions.has('notifications')) {
-      return null;
-    }
+    if (this.deniedPermissions.has('notifications')) return null;
     const token = localStorage.getItem(DEVICE_TOKEN_KEY) ?? `fake-${createUuid()}`;
     localStorage.setItem(DEVICE_TOKEN_KEY, token);
     return { token, platform: 'ios' };
@@ -23,9 +21,7 @@ export class FakeNotifications implements Notifications {
 
   onOpen(listener: (projectId: string) => void): Unsubscribe {
     this.listeners.add(listener);
-    if (this.pendingProjectId !== null) {
-      this.tapNotification(this.pendingProjectId);
-    }
+    if (this.pendingProjectId !== null) this.tapNotification(this.pendingProjectId);
     return () => this.listeners.delete(listener);
   }
 

@@ -61,9 +61,7 @@ export async function createBrowserServices(
 
 function loadPlatformSignIn(): PlatformSignIn | undefined {
   const json = localStorage.getItem(PLATFORM_SIGN_IN_KEY);
-  if (json === null) {
-    return undefined;
-  }
+  if (json === null) return undefined;
   const { provider, credential }: PlatformSignInSetting = JSON.parse(json);
   return new FakePlatformSignIn(provider, credential);
 }

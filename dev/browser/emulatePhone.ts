@@ -14,7 +14,8 @@ export function emulatePhone(): void {
 
   // On a phone, tapping a button or a message leaves the focus in the text input.
   document.addEventListener('mousedown', (event) => {
-    if (event.target instanceof Element && event.target.closest('button, [role=listitem]'))
+    if (event.target instanceof Element && event.target.closest('button, [role=listitem]')) {
       event.preventDefault();
+    }
   });
 }

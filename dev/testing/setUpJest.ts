@@ -40,6 +40,7 @@ for (const level of ['warn', 'error'] as const) {
 
 afterEach(() => {
   const problems = loggedProblems.splice(0);
-  if (problems.length > 0)
+  if (problems.length > 0) {
     throw new Error(`test logged a warning or error:\n${problems.join('\n')}`);
+  }
 });

@@ -1,7 +1,7 @@
+import { captureScreen, getDemoLogin } from './capture';
 import { loadDemoData } from '../support/environment';
 import { failRequests, stallRequests } from '../support/network';
 import { getFixturePath, PROJECT_NAME, test } from '../support/test';
-import { captureScreen, getDemoLogin } from './capture';
 
 test.beforeAll(loadDemoData);
 

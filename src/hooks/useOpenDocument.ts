@@ -16,8 +16,10 @@ export function useOpenDocument(): (document: Document) => void {
       document.kind === 'plan' ||
       document.previewState === 'pending' ||
       getPageFiles(userId, document).length > 0;
-    if (isViewable)
+    if (isViewable) {
       navigation.navigate('DocumentViewer', { projectId: document.projectId, document });
-    else sharing.run(document);
+    } else {
+      sharing.run(document);
+    }
   };
 }

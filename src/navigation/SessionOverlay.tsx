@@ -30,9 +30,11 @@ export function SessionOverlay({ navigation, routes }: SessionOverlayProps): Rea
   const openChat = useCallback(
     async (projectId: string) => {
       if (!stores.projects.getEntry(projectId)) await sync.fullSync.runSync();
-      if (stores.projects.getEntry(projectId))
+      if (stores.projects.getEntry(projectId)) {
         navigation.navigate('Chat', { projectId }, { pop: true });
-      else showToast("This project isn't available.");
+      } else {
+        showToast("This project isn't available.");
+      }
     },
     [navigation, stores, sync],
   );

@@ -22,9 +22,7 @@ export function InAppBrowser({
   const isWebUrl = WEB_URL_PATTERN.test(url);
 
   useEffect(() => {
-    if (!isWebUrl) {
-      onError();
-    }
+    if (!isWebUrl) onError();
   }, [isWebUrl, onError]);
 
   // On Android, `incognito` clears the cookies only when the next WebView opens.
@@ -40,9 +38,7 @@ export function InAppBrowser({
 
   function handleLoad(pageUrl: string): void {
     // WebView reports the error page of a failed request as loaded.
-    if (pageUrl !== failedUrlRef.current) {
-      onLoad(pageUrl);
-    }
+    if (pageUrl !== failedUrlRef.current) onLoad(pageUrl);
   }
 
   function handleError(pageUrl: string): void {
@@ -50,9 +46,7 @@ export function InAppBrowser({
     onError();
   }
 
-  if (!isWebUrl) {
-    return null;
-  }
+  if (!isWebUrl) return null;
   return (
     <WebView
       source={{ uri: url }}
@@ -69,9 +63,7 @@ export function InAppBrowser({
       onError={({ nativeEvent }) => handleError(nativeEvent.url)}
       onHttpError={({ nativeEvent }) => {
         // A 4xx page is the provider's own answer, such as its form after a wrong password.
-        if (nativeEvent.statusCode >= 500) {
-          handleError(nativeEvent.url);
-        }
+        if (nativeEvent.statusCode >= 500) handleError(nativeEvent.url);
       }}
       onContentProcessDidTerminate={() => onError()}
       onRenderProcessGone={() => onError()}

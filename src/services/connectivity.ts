@@ -13,15 +13,11 @@ export function createConnectivity(foreground: BooleanSource): BooleanSource {
   NetInfo.addEventListener((state) => {
     const previousState = currentState;
     currentState = state;
-    if (hasNetworkChanged(previousState, state)) {
-      networkChanged.emit(isConnected(state));
-    }
+    if (hasNetworkChanged(previousState, state)) networkChanged.emit(isConnected(state));
   });
   // iOS does not deliver the network changes that happen while the app is suspended.
   foreground.subscribe((isForeground) => {
-    if (isForeground) {
-      void NetInfo.refresh();
-    }
+    if (isForeground) void NetInfo.refresh();
   });
 
   return {
@@ -37,8 +33,6 @@ function isConnected(state: NetInfoState | undefined): boolean {
 
 /** NetInfo also reports changes of signal strength, which must not restart the sync. */
 function hasNetworkChanged(previousState: NetInfoState | undefined, state: NetInfoState): boolean {
-  if (previousState?.isConnected && state.isConnected) {
-    return previousState.type !== state.type;
-  }
+  if (previousState?.isConnected && state.isConnected) return previousState.type !== state.type;
   return isConnected(previousState) !== isConnected(state);
 }

@@ -20,9 +20,7 @@ import { uploadFile } from './uploadFile';
 
 /** Builds the phone implementations. Call it once: it starts Sentry and the network listener. */
 export function createServices(apiUrl = getAppSettings().apiUrl): Services {
-  if (!apiUrl) {
-    throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
-  }
+  if (!apiUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
   const settings = getAppSettings();
 
   return {

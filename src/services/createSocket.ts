@@ -10,9 +10,7 @@ export function createSocket(url: string, protocols: string[], listeners: Socket
   return {
     send(data) {
       // `send` throws while connecting. Only pings and typing events are sent; both may be lost.
-      if (webSocket.readyState === WebSocket.OPEN) {
-        webSocket.send(data);
-      }
+      if (webSocket.readyState === WebSocket.OPEN) webSocket.send(data);
     },
     close() {
       webSocket.onopen = null;

@@ -11,9 +11,7 @@ import type { DownloadRequest, DownloadResult } from './types';
  */
 export async function downloadFile(request: DownloadRequest): Promise<DownloadResult> {
   const response = await fetchFile(request);
-  if (response.status !== 200) {
-    return { status: response.status, sizeBytes: 0 };
-  }
+  if (response.status !== 200) return { status: response.status, sizeBytes: 0 };
 
   const partialFile = new File(getPartialDownloadDirectory(), randomUUID());
   partialFile.create({ intermediates: true });

@@ -59,7 +59,5 @@ function listFilesRecursively(directory: Directory, directoryPath: string): Stor
 }
 
 export function deleteIfPresent(entry: Directory | File): void {
-  if (entry.exists) {
-    entry.delete();
-  }
+  if (entry.exists) entry.delete();
 }

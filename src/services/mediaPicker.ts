@@ -34,17 +34,13 @@ export function createMediaPicker(getFileSize: (uri: string) => Promise<number>)
   return {
     async takePhoto({ maxSidePixels }) {
       const permission = await requestCameraPermissionsAsync();
-      if (!permission.granted) {
-        return { status: 'denied' };
-      }
+      if (!permission.granted) return { status: 'denied' };
       try {
         const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
         return assets ? await encodePhotos(assets, maxSidePixels) : { status: 'canceled' };
       } catch (error) {
         // Before Android 10, the camera also asks for the storage permission.
-        if (getErrorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') {
-          return { status: 'denied' };
-        }
+        if (getErrorCode(error) === 'ERR_USER_REJECTED_PERMISSIONS') return { status: 'denied' };
         throw error;
       }
     },
@@ -66,9 +62,7 @@ export function createMediaPicker(getFileSize: (uri: string) => Promise<number>)
     async pickFile({ mimeTypes }) {
       const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false });
       const asset = assets?.[0];
-      if (!asset) {
-        return { status: 'canceled' };
-      }
+      if (!asset) return { status: 'canceled' };
       const file: PickedFile = {
         uri: asset.uri,
         fileName: asset.name || 'File',

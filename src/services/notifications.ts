@@ -26,9 +26,7 @@ export const notifications: Notifications = {
         importance: AndroidImportance.HIGH,
       });
     }
-    if (!(await requestPermission())) {
-      return null;
-    }
+    if (!(await requestPermission())) return null;
     const { data: token } = await getDevicePushTokenAsync();
     return { token, platform };
   },
@@ -50,9 +48,7 @@ export const notifications: Notifications = {
 
     const subscription = addNotificationResponseReceivedListener(handleResponse);
     const launchResponse = getLastNotificationResponse();
-    if (launchResponse) {
-      handleResponse(launchResponse);
-    }
+    if (launchResponse) handleResponse(launchResponse);
     return () => subscription.remove();
   },
 };
@@ -60,8 +56,6 @@ export const notifications: Notifications = {
 async function requestPermission(): Promise<boolean> {
   // `status` cannot decide this: Android reports 'denied' before the first prompt.
   const { granted, canAskAgain } = await getPermissionsAsync();
-  if (granted || !canAskAgain) {
-    return granted;
-  }
+  if (granted || !canAskAgain) return granted;
   return (await requestPermissionsAsync()).granted;
 }

@@ -26,9 +26,7 @@ async function requestAppleCredential(): Promise<PlatformCredential | null> {
     });
     return buildCredential(identityToken, fullName && formatFullName(fullName));
   } catch (error) {
-    if (getErrorCode(error) === 'ERR_REQUEST_CANCELED') {
-      return null;
-    }
+    if (getErrorCode(error) === 'ERR_REQUEST_CANCELED') return null;
     throw error;
   }
 }
@@ -50,8 +48,6 @@ function loadGoogleSignIn(): typeof GoogleSignInModule {
 }
 
 function buildCredential(idToken: string | null, displayName: string | null): PlatformCredential {
-  if (!idToken) {
-    throw new Error('sign-in response has no ID token');
-  }
+  if (!idToken) throw new Error('sign-in response has no ID token');
   return { idToken, displayName: displayName || undefined };
 }

@@ -16,9 +16,7 @@ export function createSystemLinks(): SystemLinks {
       // A later subscriber must not accept the same invite again.
       const launchUrl = hasReadLaunchUrl ? null : Linking.getLinkingURL();
       hasReadLaunchUrl = true;
-      if (launchUrl) {
-        listener(launchUrl);
-      }
+      if (launchUrl) listener(launchUrl);
       const subscription = Linking.addEventListener('url', ({ url }) => listener(url));
       return () => subscription.remove();
     },

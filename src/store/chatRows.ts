@@ -56,13 +56,14 @@ class RowBuilder {
   addMessage(message: Message): void {
     const { id, senderId, clientTempId, sentAt, systemEvent } = message;
     this.addDaySeparator(sentAt);
-    if (systemEvent)
+    if (systemEvent) {
       this.addStandaloneRow({ type: 'system', key: id, message, event: systemEvent });
-    else
+    } else {
       this.addEntry(
         { type: 'message', message },
         { senderId, clientTempId: clientTempId ?? id, sentAt },
       );
+    }
   }
 
   addOutboxItem(item: OutboxItem, senderId: string): void {
@@ -142,8 +143,9 @@ export function buildChatRows({
       builder.addOutboxItem(item, userId);
       remainingItems.delete(item);
     }
-    if (unreadRange && message === firstUnreadMessage)
+    if (unreadRange && message === firstUnreadMessage) {
       builder.addUnreadDivider(message, unreadRange);
+    }
     builder.addMessage(message);
   }
   for (const item of remainingItems) {

@@ -64,8 +64,9 @@ test('loads no messages of an archived project', async () => {
 
 test('loads three projects at a time, most recently active first', async () => {
   const device = new TestDevice();
-  for (const day of [11, 14, 12, 13])
+  for (const day of [11, 14, 12, 13]) {
     device.addProject({ id: `day-${day}`, lastActivityAt: `2025-01-${day}` });
+  }
   device.network.stallRequests('GET /projects/{projectId}/messages');
 
   await device.signIn();

@@ -19,8 +19,9 @@ test('a project.updated event refreshes the project', async () => {
 });
 
 test('a burst of project.updated events shares its requests', async () => {
-  for (let index = 1; index <= 10; index += 1)
+  for (let index = 1; index <= 10; index += 1) {
     device.project.updateFields({ name: `Unit ${index}` });
+  }
   await flushTasks();
 
   expect(device.getProject()?.name).toBe('Unit 10');

@@ -80,8 +80,9 @@ function injectFaults({ device, responseDeliveries }: Simulation, faults: Reques
     if (fault === 'repeatRequest') forwardRequest();
     const response = forwardRequest();
     if (fault === 'dropResponse') throw new TypeError('response was dropped');
-    if (fault === 'delayResponse')
+    if (fault === 'delayResponse') {
       await new Promise<void>((resolve) => responseDeliveries.push(resolve));
+    }
     return response;
   });
 }

@@ -6,14 +6,13 @@ import { Notice } from '@/components/ui/Notice';
 import { useSession } from '@/hooks/useSession';
 import { joinCounts } from '@/lib/text';
 
-/** Says how many pending and approved orders meet `outcome`. Renders nothing when there are none. */
-export function AffectedChangeOrders({
-  projectId,
-  outcome,
-}: {
+interface AffectedChangeOrdersProps {
   projectId: string;
   outcome: string;
-}): ReactNode {
+}
+
+/** Says how many pending and approved orders meet `outcome`. Renders nothing when there are none. */
+export function AffectedChangeOrders({ projectId, outcome }: AffectedChangeOrdersProps): ReactNode {
   const changeOrders =
     useQuery(buildChangeOrdersQuery(useSession().api, projectId)).data?.results ?? [];
   const counts = joinCounts({

@@ -18,15 +18,13 @@ import type { ColorToken } from '@/theme/tokens';
 
 import { ChangeOrderRow } from './ChangeOrderRow';
 
-function Total({
-  label,
-  amount,
-  color,
-}: {
+interface TotalProps {
   label: string;
   amount: string;
   color: ColorToken;
-}): ReactNode {
+}
+
+function Total({ label, amount, color }: TotalProps): ReactNode {
   return (
     <View
       accessible

@@ -19,9 +19,11 @@ export function PendingDecisionBanner(): ReactNode {
   function openPendingOrders(): void {
     const list = queryClient.getQueryData(buildChangeOrdersQuery(api, projectId).queryKey);
     const changeOrderId = list?.results.find(({ state }) => state === 'pending')?.id;
-    if (changeOrderId && pendingChangeOrderCount === 1)
+    if (changeOrderId && pendingChangeOrderCount === 1) {
       navigation.navigate('ChangeOrder', { projectId, changeOrderId });
-    else navigation.navigate('ProjectDetails', { projectId, tab: 'changeOrders' });
+    } else {
+      navigation.navigate('ProjectDetails', { projectId, tab: 'changeOrders' });
+    }
   }
 
   return (

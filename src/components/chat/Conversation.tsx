@@ -29,8 +29,9 @@ export function Conversation({ position }: { position: ChatPosition }): ReactNod
   useEffect(() => updateTimelines(), [updateTimelines]);
 
   // Each timeline gets its own list, which starts at that timeline's target.
-  if (rows.length > 0)
+  if (rows.length > 0) {
     return <MessageList key={timeline?.anchorSequence} rows={rows} position={position} />;
+  }
   if (timeline) return <EmptyChat />;
   return isError ? (
     <ErrorState title="Can't load this chat" onRetry={updateTimelines} />

@@ -28,13 +28,12 @@ function RecipientGroup({ title, members }: { title: string; members: Member[] }
   );
 }
 
-export function MessageInfoSheet({
-  message,
-  onClose,
-}: {
+interface MessageInfoSheetProps {
   message: Message;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function MessageInfoSheet({ message, onClose }: MessageInfoSheetProps): ReactNode {
   const recipients = useMembers().data?.filter(({ userId }) => userId !== message.senderId) ?? [];
   const hasRead = (member: Member): boolean => member.lastReadSequence >= message.sequence;
   return (

@@ -12,14 +12,13 @@ import { PlanCard } from './PlanCard';
 import { PlanThumbnail } from './PlanThumbnail';
 import { VersionPill } from './VersionPill';
 
-/** The photo bubble, file card or plan card of a document that the server has. */
-export function DocumentBubble({
-  document,
-  body,
-}: {
+interface DocumentBubbleProps {
   document: Document;
   body: string;
-}): ReactNode {
+}
+
+/** The photo bubble, file card or plan card of a document that the server has. */
+export function DocumentBubble({ document, body }: DocumentBubbleProps): ReactNode {
   const navigation = useAppNavigation();
   const imageUri = useThumbnailUri(document);
   const downloadFraction = useDownloadProgress(document);

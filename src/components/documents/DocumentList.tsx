@@ -49,8 +49,9 @@ export function DocumentList({ filter }: { filter: DocumentFilter }): ReactNode 
         onPress={() => setMenuItem(item)}
       />
     );
-    if (item.measurementLink)
+    if (item.measurementLink) {
       return <MeasurementLinkRow link={item.measurementLink} control={menuButton} />;
+    }
     return (
       item.document && (
         <DocumentRow item={item} listedDocument={item.document} control={menuButton} />

@@ -11,13 +11,12 @@ import { canRepostItem } from '@/store/permissions';
 
 import { getItemTitle } from './getItemTitle';
 
-export function DocumentMenu({
-  item,
-  onClose,
-}: {
+interface DocumentMenuProps {
   item: DocumentListItem;
   onClose: () => void;
-}): ReactNode {
+}
+
+export function DocumentMenu({ item, onClose }: DocumentMenuProps): ReactNode {
   const navigation = useAppNavigation();
   const projectId = useProjectId();
   const canRepost = canRepostItem(usePermissions(), item);

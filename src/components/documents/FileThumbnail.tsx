@@ -6,14 +6,13 @@ import { IconTile } from '@/components/ui/IconTile';
 
 import { getFileIcon } from './fileTypes';
 
-/** A small square picture of a file, or the icon of its type. */
-export function FileThumbnail({
-  fileName,
-  imageUri,
-}: {
+interface FileThumbnailProps {
   fileName: string;
   imageUri: string | undefined;
-}): ReactNode {
+}
+
+/** A small square picture of a file, or the icon of its type. */
+export function FileThumbnail({ fileName, imageUri }: FileThumbnailProps): ReactNode {
   if (!imageUri) return <IconTile {...getFileIcon(fileName)} />;
   return (
     <View className="size-[46px] overflow-hidden rounded-field border border-border bg-paper">

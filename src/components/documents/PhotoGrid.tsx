@@ -13,15 +13,13 @@ import { getItemTitle } from './getItemTitle';
 
 const COLUMN_INDEXES = [0, 1, 2];
 
-function PhotoTile({
-  document,
-  title,
-  onOpenMenu,
-}: {
+interface PhotoTileProps {
   document: Document;
   title: string;
   onOpenMenu: () => void;
-}): ReactNode {
+}
+
+function PhotoTile({ document, title, onOpenMenu }: PhotoTileProps): ReactNode {
   const imageUri = useThumbnailUri(document);
   const isAvailableOffline = useIsAvailableOffline(document);
   const openDocument = useOpenDocument();
@@ -66,9 +64,11 @@ function buildGridRows(items: DocumentListItem[]): GridRow[] {
   for (const item of items) {
     const month = formatMonth(item.sentAt);
     const lastRow = rows.at(-1);
-    if (lastRow?.month === month && lastRow.items.length < COLUMN_INDEXES.length)
+    if (lastRow?.month === month && lastRow.items.length < COLUMN_INDEXES.length) {
       lastRow.items.push(item);
-    else rows.push({ month, items: [item] });
+    } else {
+      rows.push({ month, items: [item] });
+    }
   }
   return rows;
 }

@@ -55,8 +55,9 @@ export function MeasurementAccountRow(): ReactNode {
       <StatusRow title="Checking…" subtitle="One moment" />
     );
   }
-  if (!connection.isConfigured)
+  if (!connection.isConfigured) {
     return <StatusRow title="Not set up" subtitle="This server has no measurement provider" />;
+  }
   if (!connection.connectedAt) {
     return (
       <StatusRow

@@ -8,14 +8,13 @@ import { formatDateInSentence } from '@/lib/dates';
 
 import { MeasurementStatusPill } from './MeasurementStatusPill';
 
-/** A shared measurement project in the Documents tab. */
-export function MeasurementLinkRow({
-  link,
-  control,
-}: {
+interface MeasurementLinkRowProps {
   link: MeasurementLink;
   control: ReactNode;
-}): ReactNode {
+}
+
+/** A shared measurement project in the Documents tab. */
+export function MeasurementLinkRow({ link, control }: MeasurementLinkRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { projectId, name, viewerUrl, modifiedAt, isDeleted } = link;
   return (

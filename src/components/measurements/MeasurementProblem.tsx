@@ -43,14 +43,13 @@ const PROBLEMS: Partial<Record<ErrorCode, Problem>> = {
   },
 };
 
-/** Explains why the picker has no list, and offers the way out. */
-export function MeasurementProblem({
-  error,
-  onRetry,
-}: {
+interface MeasurementProblemProps {
   error: unknown;
   onRetry: () => Promise<unknown>;
-}): ReactNode {
+}
+
+/** Explains why the picker has no list, and offers the way out. */
+export function MeasurementProblem({ error, onRetry }: MeasurementProblemProps): ReactNode {
   const navigation = useAppNavigation();
   const retry = useAction(onRetry);
   const code = getApiErrorCode(error);

@@ -32,8 +32,9 @@ export function MeasurementProjectList({
   const refresh = useAction(() => query.refetch());
   const projects = flattenPages(query.data);
 
-  if (!projects)
+  if (!projects) {
     return <QueryFallback query={query} errorTitle="Can't reach measurement account" />;
+  }
   if (projects.length === 0 && searchQuery) {
     return <NoResults message={`No measurement project matches “${searchQuery}”.`} />;
   }

@@ -2,14 +2,16 @@ import type { ReactNode } from 'react';
 
 import { Pill } from '@/components/ui/Pill';
 
+interface MeasurementStatusPillProps {
+  isUpdated?: boolean;
+  isDeleted?: boolean;
+}
+
 /** What happened to a measurement project at the provider since it was shared, if anything. */
 export function MeasurementStatusPill({
   isUpdated,
   isDeleted,
-}: {
-  isUpdated?: boolean;
-  isDeleted?: boolean;
-}): ReactNode {
+}: MeasurementStatusPillProps): ReactNode {
   if (isDeleted) return <Pill label="Deleted" tone="error" />;
   return isUpdated && <Pill label="Updated" tone="warning" />;
 }

@@ -20,21 +20,25 @@ function CenteredPill(props: PillProps): ReactNode {
   );
 }
 
+interface DaySeparatorProps {
+  timestamp: string;
+}
+
 export const DaySeparator = memo(function DaySeparator({
   timestamp,
-}: {
-  timestamp: string;
-}): ReactNode {
+}: DaySeparatorProps): ReactNode {
   return <CenteredPill label={formatDay(timestamp)} tone="neutral" />;
 });
+
+interface SystemNoticeProps {
+  kind: SystemEvent['kind'];
+  text: string;
+}
 
 export const SystemNotice = memo(function SystemNotice({
   kind,
   text,
-}: {
-  kind: SystemEvent['kind'];
-  text: string;
-}): ReactNode {
+}: SystemNoticeProps): ReactNode {
   return <CenteredPill label={text} tone="neutral" {...SYSTEM_EVENT_STYLES[kind]} />;
 });
 

@@ -11,8 +11,9 @@ const HIGHLIGHT_DURATION_MS = 2_000;
 /** The index of the target's row, or -1 while the rows do not include it. */
 function findTargetIndex(rows: ChatRow[], { timeline, scrollTarget }: ChatPosition): number {
   if (!scrollTarget) return -1;
-  if (scrollTarget.type === 'end')
+  if (scrollTarget.type === 'end') {
     return timeline?.anchorSequence === undefined ? rows.length - 1 : -1;
+  }
   if (!hasRowsAround(timeline, scrollTarget.sequence)) return -1;
 
   const dividerIndex =

@@ -43,14 +43,13 @@ export function Quote({ quote, isFilled = false }: QuoteProps): ReactNode {
   );
 }
 
-/** Quotes a message by id. Drafts and outbox items store only the id, so they hold no deleted text. */
-export function UnsentQuote({
-  messageId,
-  isFilled,
-}: {
+interface UnsentQuoteProps {
   messageId: string;
   isFilled?: boolean;
-}): ReactNode {
+}
+
+/** Quotes a message by id. Drafts and outbox items store only the id, so they hold no deleted text. */
+export function UnsentQuote({ messageId, isFilled }: UnsentQuoteProps): ReactNode {
   const message = useLoadedMessage(({ id }) => id === messageId);
   return <Quote quote={message && buildQuote(message)} isFilled={isFilled} />;
 }

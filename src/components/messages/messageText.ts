@@ -53,7 +53,8 @@ export function describeQuote({ deleted, type, title, body }: MessageQuote): str
 export function summarizeMessage(message: Message): string {
   const { document, changeOrder } = message;
   if (changeOrder) return joinDetails(`CO #${changeOrder.number}`, changeOrder.title);
-  if (document?.planName)
+  if (document?.planName) {
     return joinDetails(`${document.planName}, v${document.version}`, message.body);
+  }
   return describeQuote(buildQuote(message));
 }

@@ -51,8 +51,9 @@ function applyKind(amount: string, kind: AmountKind): string {
 }
 
 function describeRequest(clientNames: string[] | undefined, formattedAmount = 'it'): string {
-  if (clientNames?.length === 0)
+  if (clientNames?.length === 0) {
     return `This project has no client yet to approve ${formattedAmount}.`;
+  }
   return `${formatList(clientNames ?? ['The client'])} will be asked to approve ${formattedAmount}.`;
 }
 

@@ -21,8 +21,9 @@ export function EditProjectScreen({ navigation }: ScreenProps<'EditProject'>): R
           body,
         });
         sync.projects.saveProject(await readData(request));
-        if (navigation.isFocused())
+        if (navigation.isFocused()) {
           navigation.popTo('ProjectDetails', { projectId }, { merge: true });
+        }
       }}
     />
   );

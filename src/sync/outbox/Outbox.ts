@@ -136,8 +136,10 @@ export class Outbox {
     // The sender keeps the uploaded file, so that it never has to be downloaded.
     const document = sentMessage?.document ?? sentMessage?.changeOrder?.document;
     const { path, sizeBytes } = item.attachment;
-    if (document)
+    if (document) {
       await this.fileCache.moveIntoCache({ path, sizeBytes }, getContentFile(userId, document));
-    else await services.fileStore.deletePath(path);
+    } else {
+      await services.fileStore.deletePath(path);
+    }
   }
 }
