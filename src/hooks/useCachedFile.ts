@@ -19,6 +19,7 @@ export function useCachedFile(file: RemoteFile | undefined): CachedFileState {
   const isCached = useEntry(stores.cachedFiles, path) !== undefined;
   const [failure, setFailure] = useState<{ path: string; error: unknown } | null>(null);
 
+  // `isCached` is a dependency so that a file evicted while it is on screen is downloaded again.
   useEffect(() => {
     if (!path || !urlPath) return;
     const fetchFile = (): void => {

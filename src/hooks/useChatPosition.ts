@@ -16,7 +16,7 @@ export interface ChatPosition {
   /** The jump timeline while one is open, else the project's timeline. */
   timeline: Timeline | undefined;
   unreadRange: UnreadRange | null;
-  /** Where the list must scroll once its rows include that place. The list then clears it. */
+  /** Where the list must scroll once its rows include the target. The list then clears it. */
   scrollTarget: ScrollTarget | null;
   setScrollTarget: (target: ScrollTarget | null) => void;
   /** Moves the divider to what is unread now, and scrolls there. */
@@ -73,7 +73,7 @@ export function useChatPosition(anchorSequence: number | undefined): ChatPositio
       .catch((error) => {
         handleBackgroundError(error);
         if (controller.signal.aborted) return;
-        // The oldest cached row is the nearest that the chat can get to the first unread message.
+        // Falls back to the oldest cached row. `buildChatRows` gives `messages[0]` no row.
         const sequence = stores.timelines.getEntry(projectId)?.messages[1]?.sequence;
         const canFallBack = scrollTarget.type === 'firstUnread' && sequence !== undefined;
         setScrollTarget(canFallBack ? { type: 'firstUnread', sequence } : null);

@@ -14,6 +14,7 @@ export function usePeople(projectId: string, { isCacheOnly = false } = {}): GetP
     ...query,
     select: indexPeople,
     enabled: !isCacheOnly,
+    // The end of a refetch changes `isListCurrent`, even when `data` is unchanged.
     notifyOnChangeProps: ['data', 'isFetching'],
   });
   const isListCurrent = !!people && !queryClient.getQueryState(query.queryKey)?.isInvalidated;

@@ -11,7 +11,7 @@ import { SessionManager } from '@/session/SessionManager';
 
 export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const services = useServices();
-  // The way out when a cached value is what fails to render, and would at every launch.
+  // A cached value that fails to render would otherwise fail again at every launch.
   const reload = useAction(async () => {
     await new SessionManager(services).eraseCachedValues();
     resetErrorBoundary();

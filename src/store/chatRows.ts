@@ -3,7 +3,7 @@ import type { Message, SystemEvent } from '@/api/types';
 import type { OutboxItem } from './outboxItem';
 import { coversSequence, selectIncomingMessages, type Timeline } from './timeline';
 
-// Messages of one sender that are closer together than this read as one thought.
+// Consecutive messages of one sender within this interval share a name and an avatar.
 const GROUP_WINDOW_MS = 3 * 60_000;
 
 interface GroupPosition {

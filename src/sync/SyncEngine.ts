@@ -179,7 +179,7 @@ export class SyncEngine {
     }
   }
 
-  /** Brings messages, then lists, then plan images up to date, most recently active project first. */
+  /** Updates timelines, then lists, then prefetched images, most recently active project first. */
   private readonly updateProjects = coalesceCalls(async () => {
     const { stores, queryClient, handleBackgroundError } = this.context;
     const projects = selectActivities(stores).map(({ project }) => project);

@@ -38,8 +38,8 @@ export interface SyncContext {
   /** Aborts when the session ends. */
   signal: AbortSignal;
   /**
-   * Settles work that no screen waits for. A failed request is dropped, because the next full sync
-   * repeats it; any other error goes to the crash reporter.
+   * Handles the rejection of a background task. A failed request is ignored, because the next full
+   * sync repeats it; any other error goes to the crash reporter.
    */
   handleBackgroundError: (error: unknown) => void;
 }

@@ -24,14 +24,10 @@ export function ProfilePhotoEditor(): ReactNode {
     const path = getOutboxPath(id, services.createUuid());
     await services.fileStore.importFile(uri, path);
     try {
-      const request = {
-        method: 'PUT',
-        urlPath: '/api/v1/me/avatar',
-        path,
-        mimeType,
-        fields: {},
-      } as const;
-      stores.user.setState(await fileClient.uploadFile<User>(request));
+      const urlPath = '/api/v1/me/avatar';
+      stores.user.setState(
+        await fileClient.uploadFile<User>({ method: 'PUT', urlPath, path, mimeType, fields: {} }),
+      );
     } finally {
       await services.fileStore.deletePath(path);
     }

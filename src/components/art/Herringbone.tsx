@@ -30,6 +30,7 @@ export function Herringbone(): ReactNode {
           <Rect
             key={index}
             {...plank}
+            // A quadratic sequence, so that the shades form no visible stripes.
             fill={planks[((index * index + index * 3) % 11) % planks.length]}
           />
         ))}

@@ -11,7 +11,7 @@ interface AffectedChangeOrdersProps {
   outcome: string;
 }
 
-/** Says how many pending and approved orders meet `outcome`. Renders nothing when there are none. */
+/** Such as "1 pending change order will be deleted." Renders nothing when no order is affected. */
 export function AffectedChangeOrders({ projectId, outcome }: AffectedChangeOrdersProps): ReactNode {
   const changeOrders =
     useQuery(buildChangeOrdersQuery(useSession().api, projectId)).data?.results ?? [];

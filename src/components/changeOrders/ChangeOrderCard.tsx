@@ -36,18 +36,15 @@ export function ChangeOrderCard({
   const navigation = useAppNavigation();
   const { confirmDecision } = useChatActions();
   const { canDecideChangeOrders } = usePermissions();
+  function openDetails({ id, projectId }: ChangeOrder): void {
+    navigation.navigate('ChangeOrder', { projectId, changeOrderId: id });
+  }
+
   return (
     <Bubble width={useCardWidth()}>
       <SenderName className="-mb-2 px-3 pt-2" />
       <BubbleButton
-        onPress={
-          changeOrder &&
-          (() =>
-            navigation.navigate('ChangeOrder', {
-              projectId: changeOrder.projectId,
-              changeOrderId: changeOrder.id,
-            }))
-        }
+        onPress={changeOrder && (() => openDetails(changeOrder))}
         className="gap-1 px-3 py-2.5"
       >
         <View className="min-h-6 flex-row items-center gap-1.5">

@@ -33,9 +33,6 @@ export function Conversation({ position }: { position: ChatPosition }): ReactNod
     return <MessageList key={timeline?.anchorSequence} rows={rows} position={position} />;
   }
   if (timeline) return <EmptyChat />;
-  return isError ? (
-    <ErrorState title="Can't load this chat" onRetry={updateTimelines} />
-  ) : (
-    <ChatSkeleton />
-  );
+  if (isError) return <ErrorState title="Can't load this chat" onRetry={updateTimelines} />;
+  return <ChatSkeleton />;
 }

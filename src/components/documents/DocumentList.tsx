@@ -52,11 +52,8 @@ export function DocumentList({ filter }: { filter: DocumentFilter }): ReactNode 
     if (item.measurementLink) {
       return <MeasurementLinkRow link={item.measurementLink} control={menuButton} />;
     }
-    return (
-      item.document && (
-        <DocumentRow item={item} listedDocument={item.document} control={menuButton} />
-      )
-    );
+    if (!item.document) return null;
+    return <DocumentRow item={item} listedDocument={item.document} control={menuButton} />;
   }
 
   return (

@@ -10,11 +10,8 @@ export function DownloadStatus({ document }: { document: Document }): ReactNode 
   const fraction = useDownloadProgress(document);
   const isAvailableOffline = useIsAvailableOffline(document);
   if (fraction === undefined) {
-    return (
-      isAvailableOffline && (
-        <Icon name="cloud-done-outline" size={19} color="success" label="Available offline" />
-      )
-    );
+    if (!isAvailableOffline) return null;
+    return <Icon name="cloud-done-outline" size={19} color="success" label="Available offline" />;
   }
   return (
     <Text variant="caption" color="link">

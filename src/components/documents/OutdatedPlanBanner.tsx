@@ -18,19 +18,8 @@ export function OutdatedPlanBanner({ document, onOpenLatest }: OutdatedPlanBanne
   const latestMessage = useLoadedMessage(holdsLatest);
   const latestDocument = (usePlans()?.find(holdsLatest) ?? latestMessage)?.document;
   if (!isOutdated(document)) return null;
-  return (
-    <Banner
-      tone="warning"
-      icon="warning"
-      text="This version is outdated."
-      action={
-        latestDocument
-          ? {
-              label: `Open v${latestDocument.version}`,
-              onPress: () => onOpenLatest(latestDocument),
-            }
-          : undefined
-      }
-    />
-  );
+  const action = latestDocument
+    ? { label: `Open v${latestDocument.version}`, onPress: () => onOpenLatest(latestDocument) }
+    : undefined;
+  return <Banner tone="warning" icon="warning" text="This version is outdated." action={action} />;
 }

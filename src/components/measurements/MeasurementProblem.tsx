@@ -48,7 +48,7 @@ interface MeasurementProblemProps {
   onRetry: () => Promise<unknown>;
 }
 
-/** Explains why the picker has no list, and offers the way out. */
+/** Explains why the picker has no list, with the Connect or Retry button that applies. */
 export function MeasurementProblem({ error, onRetry }: MeasurementProblemProps): ReactNode {
   const navigation = useAppNavigation();
   const retry = useAction(onRetry);

@@ -38,10 +38,7 @@ export const MessageRow = memo(function MessageRow(row: MessageRowProps): ReactN
     openMenu: () => openMenu(row),
     ...(row.type === 'message'
       ? { timestamp: row.message.sentAt, deliveryState: isRead ? 'read' : 'sent' }
-      : {
-          timestamp: row.item.createdAt,
-          deliveryState: row.item.state,
-        }),
+      : { timestamp: row.item.createdAt, deliveryState: row.item.state }),
   };
   const canReply = canPost && row.type === 'message' && !row.message.deleted;
 

@@ -16,7 +16,7 @@ const MAX_DISTANCE = 72;
 // The gesture starts only on a clearly horizontal drag, so that it never competes with scrolling.
 const ACTIVATION_OFFSET = 20;
 const VERTICAL_TOLERANCE = 12;
-// Left to the iOS back swipe.
+// Reserved for the iOS back swipe.
 const SCREEN_EDGE_WIDTH = 32;
 
 interface SwipeToReplyProps {

@@ -35,8 +35,8 @@ export function useReadTracking({
   const previousUnreadCountRef = useRef(unreadCount);
   const isTrackingRef = useRef(false);
 
-  // Messages that arrive together, or while the screen is hidden, would be followed past unseen.
-  // The list goes to the first of them instead, and what it shows on the way has not been read.
+  // Following the end would skip messages that arrive in a batch or while the screen is hidden.
+  // The list scrolls to the first of them instead, and tracking pauses until it is there.
   useLayoutEffect(() => {
     const hasBacklog = isFollowing && unreadCount > previousUnreadCountRef.current + 1;
     isTrackingRef.current = isScreenVisible && !scrollTarget && !hasBacklog;

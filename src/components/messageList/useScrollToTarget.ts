@@ -7,6 +7,8 @@ import { type ChatRow, getRowSequence, hasRowsAround } from '@/store/chatRows';
 
 // Long enough to find the message after the list has moved.
 const HIGHLIGHT_DURATION_MS = 2_000;
+// A fraction of the list's height, which leaves the preceding messages in view.
+const MESSAGE_VIEW_POSITION = 0.3;
 
 /** The index of the target's row, or -1 while the rows do not include it. */
 function findTargetIndex(rows: ChatRow[], { timeline, scrollTarget }: ChatPosition): number {
@@ -53,7 +55,7 @@ export function useScrollToTarget(
         : list.scrollToIndex({
             index,
             animated: false,
-            viewPosition: scrollTarget.type === 'message' ? 0.3 : 0,
+            viewPosition: scrollTarget.type === 'message' ? MESSAGE_VIEW_POSITION : 0,
           });
     void Promise.resolve(scrolling).then(() => {
       if (!isCurrent) return;

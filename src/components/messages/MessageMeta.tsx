@@ -17,7 +17,7 @@ const DELIVERY_STATES: Record<DeliveryState, { label: string; icon?: IconName }>
 
 interface MessageMetaProps {
   color?: ColorToken;
-  /** Takes up the same room, unseen and unspoken. */
+  /** Reserves the same width, invisible and hidden from screen readers. */
   isSpacer?: boolean;
 }
 

@@ -53,6 +53,9 @@ export function SearchResults({ projects, query }: SearchResultsProps): ReactNod
   if (results.length === 0 && !isSearching && !hasFailed) {
     return <NoResults message={`No project or message matches “${query}”.`} />;
   }
+  const retryRow = (
+    <RetryRow message="Searching older messages needs a connection." onRetry={search.refetch} />
+  );
   return (
     <SectionedList
       items={results}
@@ -60,18 +63,7 @@ export function SearchResults({ projects, query }: SearchResultsProps): ReactNod
       getSectionTitle={({ message }) => (message ? 'Messages' : 'Projects')}
       renderItem={(result) => <SearchResultRow {...result} query={query} />}
       paging={search}
-      footer={
-        isSearching ? (
-          <Spinner />
-        ) : (
-          hasFailed && (
-            <RetryRow
-              message="Searching older messages needs a connection."
-              onRetry={search.refetch}
-            />
-          )
-        )
-      }
+      footer={isSearching ? <Spinner /> : hasFailed && retryRow}
     />
   );
 }

@@ -49,7 +49,7 @@ export class FileCache {
       try {
         await this.fetchFile(file);
       } catch (error) {
-        // One plan that the server refuses must not hold back the others.
+        // One image that the server refuses must not block the others.
         if (!(error instanceof ApiError)) throw error;
       }
     }

@@ -4,7 +4,7 @@ import { selectActiveProjectIds } from '@/store/projectActivity';
 import type { SyncContext } from '../context';
 import { getPageFiles, getThumbnailFile, type RemoteFile } from './filePaths';
 
-// About 2 MB a project, which is all that downloads unasked besides the plans.
+// Limits automatic photo downloads to about 2 MB per project.
 const RECENT_PHOTO_COUNT = 20;
 
 /** The images of each plan's latest version in active projects, most recently active first. */

@@ -38,10 +38,8 @@ export class OutboxSender {
 
   private getNextItem(projectId: string): OutboxItem | undefined {
     const { stores, signal } = this.context;
-    const canSend = !signal.aborted && stores.syncStatus.getState().reachability === 'reachable';
-    return canSend
-      ? this.outbox.getItems(projectId).find(({ state }) => state === 'sending')
-      : undefined;
+    if (signal.aborted || stores.syncStatus.getState().reachability !== 'reachable') return;
+    return this.outbox.getItems(projectId).find(({ state }) => state === 'sending');
   }
 
   private async attemptItem(item: OutboxItem): Promise<void> {

@@ -13,7 +13,7 @@ const QUERY_ENTRY_PREFIX = 'query/';
 interface StoredQuery {
   queryKey: QueryKey;
   data: unknown;
-  /** Stored so that a refresh that failed is still owed after a restart. */
+  /** Stored so that a failed refresh is retried after a restart. */
   isInvalidated: boolean;
 }
 
