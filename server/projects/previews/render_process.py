@@ -1,7 +1,9 @@
 """The child process of `rendering.render_previews`: writes the images and prints a JSON result."""
 
 import argparse
+import errno
 import json
+import os
 import resource
 import sys
 from collections.abc import Iterator
@@ -81,9 +83,14 @@ def main() -> None:
         limit = arguments.max_memory_bytes
         resource.setrlimit(resource.RLIMIT_AS, (limit, limit))
 
-    result = write_previews(
-        source_path=arguments.source_path, output_directory=arguments.output_directory
-    )
+    try:
+        result = write_previews(
+            source_path=arguments.source_path, output_directory=arguments.output_directory
+        )
+    except OSError as error:
+        if error.errno not in (errno.ENOSPC, errno.EDQUOT):
+            raise
+        parser.exit(os.EX_TEMPFAIL, str(error))
     json.dump(result, sys.stdout)
 
 

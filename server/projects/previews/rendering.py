@@ -5,6 +5,8 @@ prefork worker is daemonic, so `multiprocessing` refuses to start children in it
 """
 
 import json
+import os
+import signal
 import subprocess
 import sys
 from dataclasses import dataclass
@@ -17,10 +19,16 @@ TIMEOUT_SECONDS = 180
 # Enough for the three copies that flattening an RGBA image at Pillow's pixel limit takes.
 MAX_MEMORY_BYTES = 3 * 1024**3
 IMPORT_ROOT = Path(__file__).resolve().parents[2]
+# SIGKILL is not among these, because the kernel sends it when a file exhausts the memory.
+INTERRUPTION_STATUSES = {os.EX_TEMPFAIL, -signal.SIGHUP, -signal.SIGINT, -signal.SIGTERM}
 
 
 class PreviewUnavailable(Exception):
     """The file is unsupported, damaged or encrypted, or exceeds a pixel, time or memory limit."""
+
+
+class RenderingInterrupted(Exception):
+    """The child process was stopped or the disk is full, so another attempt can succeed."""
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -37,7 +45,7 @@ class RenderedPreviews:
 def render_previews(*, source_path: Path, output_directory: Path) -> RenderedPreviews:
     """Write the thumbnail and page images of a PDF or image into `output_directory`.
 
-    Raises `PreviewUnavailable`, after which `output_directory` may hold partial output.
+    Raises `PreviewUnavailable` or `RenderingInterrupted`, which can leave partial output.
     """
     command = [
         sys.executable,
@@ -57,9 +65,10 @@ def render_previews(*, source_path: Path, output_directory: Path) -> RenderedPre
         ) from error
     except subprocess.CalledProcessError as error:
         last_error_line = error.stderr.decode(errors="replace").strip().rpartition("\n")[-1]
-        raise PreviewUnavailable(
-            f"rendering exited with status {error.returncode}: {last_error_line}"
-        ) from error
+        message = f"rendering exited with status {error.returncode}: {last_error_line}"
+        if error.returncode in INTERRUPTION_STATUSES:
+            raise RenderingInterrupted(message) from error
+        raise PreviewUnavailable(message) from error
 
     result: render_process.RenderResult = json.loads(process.stdout)
     return RenderedPreviews(

@@ -15,7 +15,12 @@ from core.services.after_commit import enqueue_task
 from core.services.files import schedule_file_deletion
 from projects import tasks
 from projects.models import Document, Message, PreviewState
-from projects.previews.rendering import PreviewUnavailable, RenderedPreviews, render_previews
+from projects.previews.rendering import (
+    PreviewUnavailable,
+    RenderedPreviews,
+    RenderingInterrupted,
+    render_previews,
+)
 from projects.services.access import lock_project
 from projects.services.message_log import mark_messages_changed
 
@@ -32,6 +37,9 @@ def create_previews(*, document_id: UUID) -> None:
     release_database_connection()
     try:
         previews = _render_to_storage(document)
+    except RenderingInterrupted as error:
+        logger.warning("Preview of document %s will be retried: %s", document_id, error)
+        Document.objects.filter(id=document_id).update(preview_started_at=None)
     except PreviewUnavailable as error:
         logger.warning("Document %s has no preview: %s", document_id, error)
         _record_result(document, preview_state=PreviewState.UNAVAILABLE)

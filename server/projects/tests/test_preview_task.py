@@ -1,3 +1,4 @@
+import subprocess
 from io import BytesIO
 
 import pytest
@@ -114,6 +115,22 @@ def test_started_preview_is_taken_over_after_10_minutes(
         run_task(tasks.enqueue_pending_work)
 
     assert get_document(owner_api, project)["previewState"] == expected_state
+
+
+def test_interrupted_rendering_is_retried(project, owner_api, monkeypatch):
+    class InterruptedProcess(subprocess.Popen):
+        def communicate(self, *args, **kwargs):
+            self.terminate()
+            return super().communicate(*args, **kwargs)
+
+    with monkeypatch.context() as patch:
+        patch.setattr(subprocess, "Popen", InterruptedProcess)
+        upload_photo(owner_api, project)
+    assert get_document(owner_api, project)["previewState"] == "pending"
+
+    run_task(tasks.enqueue_pending_work)
+
+    assert get_document(owner_api, project)["previewState"] == "ready"
 
 
 @pytest.mark.usefixtures("stopped_worker")

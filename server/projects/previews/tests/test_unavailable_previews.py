@@ -4,7 +4,7 @@ import pytest
 from PIL import Image
 
 from projects.previews import rendering
-from projects.previews.rendering import PreviewUnavailable
+from projects.previews.rendering import PreviewUnavailable, RenderingInterrupted
 from projects.previews.tests.samples import (
     build_image,
     encode_image,
@@ -42,3 +42,11 @@ def test_rendering_stops_at_memory_limit(render_content, monkeypatch):
 
     with pytest.raises(PreviewUnavailable, match="MemoryError"):
         render_content(content)
+
+
+@pytest.mark.skipif(sys.platform != "linux", reason="/dev/full exists only on Linux")
+def test_full_disk_is_not_attributed_to_the_file(render_content, tmp_path):
+    (tmp_path / "page-1.jpg").symlink_to("/dev/full")
+
+    with pytest.raises(RenderingInterrupted):
+        render_content(encode_pdf())
