@@ -1,9 +1,14 @@
+from unittest.mock import Mock
+
 import pytest
 from asgiref.sync import sync_to_async
 from channels.layers import get_channel_layer
 from rest_framework_simplejwt.tokens import AccessToken
 
+from accounts.models import DeviceSession
+from projects import consumers
 from tests.support.api import ApiClient, get_json
+from tests.support.clock import advance_clock
 from tests.support.rate_limits import set_rate_limit
 from tests.support.requests import send_message
 
@@ -68,6 +73,45 @@ async def test_sign_out_closes_only_the_socket_of_that_device(owner, owner_api, 
 
     assert await phone_socket.receive_close_code() == 4401
     assert await tablet_socket.send_ping() == PONG
+
+
+async def test_session_that_ended_without_an_event_receives_nothing_after_3_minutes(
+    project, owner_api, member, member_api, open_socket
+):
+    socket = await open_socket(member_api.access_token)
+    await DeviceSession.objects.filter(user=member).adelete()
+
+    with advance_clock(minutes=3):
+        await sync_to_async(send_message)(owner_api, project)
+
+        assert await socket.receive_close_code() == 4401
+
+
+async def test_session_that_ended_without_an_event_cannot_type_after_3_minutes(
+    project, member, member_api, open_socket
+):
+    socket = await open_socket(member_api.access_token)
+    await DeviceSession.objects.filter(user=member).adelete()
+
+    with advance_clock(minutes=3):
+        await socket.send_json_to(build_typing_frame(project))
+
+        assert await socket.receive_close_code() == 4401
+
+
+async def test_session_is_read_once_for_a_burst_of_events(
+    project, owner_api, member_api, open_socket, monkeypatch
+):
+    socket = await open_socket(member_api.access_token)
+    get_device_session = Mock(wraps=consumers.get_device_session)
+    monkeypatch.setattr(consumers, "get_device_session", get_device_session)
+
+    with advance_clock(minutes=3):
+        for _ in range(3):
+            await sync_to_async(send_message)(owner_api, project)
+            await socket.receive_event()
+
+    assert get_device_session.call_count == 1
 
 
 async def test_account_deletion_closes_the_socket(member_api, open_socket):
