@@ -19,6 +19,11 @@ from core.services.rate_limits import limit_failures
 SESSION_IDLE_TIMEOUT = timedelta(days=60)
 
 
+class InvalidCredentials(AuthenticationFailed):
+    default_detail = "email or password is wrong"
+    default_code = ErrorCode.INVALID_CREDENTIALS
+
+
 @dataclass(frozen=True)
 class AuthResult:
     access_token: str
@@ -37,8 +42,12 @@ def sign_in(*, email: str, password: str, client_address: str) -> AuthResult:
     with limit_failures(sign_in_failures_per_account=email, sign_in_failures_per_ip=client_address):
         user = authenticate(email=email, password=password)
         if user is None:
-            raise AuthenticationFailed("email or password is wrong", ErrorCode.INVALID_CREDENTIALS)
-    return start_session(user=user)
+            raise InvalidCredentials
+    with transaction.atomic():
+        # A password reset that committed while `password` was being hashed must end this attempt.
+        if lock_user(user_id=user.id).password != user.password:
+            raise InvalidCredentials
+        return start_session(user=user)
 
 
 def refresh_access_token(*, refresh_token: str) -> str:

@@ -1,7 +1,10 @@
 from functools import partial
 
 import pytest
+from django.contrib.auth import authenticate
 
+from accounts.services import sessions
+from accounts.services.password_reset import reset_password
 from tests.support.api import get_error, get_json
 from tests.support.clock import advance_clock
 from tests.support.rate_limits import set_rate_limit
@@ -23,6 +26,17 @@ def test_wrong_password_gets_401(owner):
 
 def test_unknown_email_gets_the_same_answer_as_a_wrong_password(owner):
     assert sign_in("nobody@example.com").json() == sign_in(owner.email, "wrong password").json()
+
+
+def test_password_reset_during_a_sign_in_refuses_the_old_password(owner, monkeypatch):
+    def authenticate_then_reset(**credentials):
+        user = authenticate(**credentials)
+        reset_password(user=owner, password="herringbone in oak")
+        return user
+
+    monkeypatch.setattr(sessions, "authenticate", authenticate_then_reset)
+
+    assert get_error(sign_in(owner.email)) == (401, "invalid_credentials")
 
 
 def test_account_is_throttled_after_10_failures(owner):
