@@ -32,8 +32,9 @@ TERM = re.compile(r"(?:[^\W_]|(?<=\d)[/.,](?=\d))+")
 
 
 def build_search_vector(text: str) -> str:
-    """Return a `tsvector` literal. A size such as 12x24 is indexed both whole and in parts."""
+    """Return a `tsvector` literal. `12x24` and `101,102` are indexed both whole and in parts."""
     folded_text = _fold_text(text)
+    folded_text += "\n" + folded_text.replace(",", "\n")
     terms = {*_split_terms(folded_text, "x"), *_split_terms(folded_text, " x ")}
     return " ".join(sorted(terms))
 

@@ -37,6 +37,8 @@ def search_messages(api, query, **parameters):
         ('Porcelain 12" X 24"', "12x24"),
         ("Porcelain 12×24", "12x"),
         ("Total is $1,240.50.", "1,240"),
+        ("Rooms 101,102,103", "102"),
+        ("Order 12x24,18x18", "18x18"),
         ("Mail dana@example.com", "dana@example.com"),
         ("a" * 4000, "a" * 200),
     ],
