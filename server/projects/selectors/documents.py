@@ -1,5 +1,6 @@
 """The Documents tab. Each item is the oldest remaining message that shows a document or link."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from django.db.models import Exists, F, OuterRef, QuerySet
@@ -48,8 +49,8 @@ def list_documents(
         messages = messages.filter(sequence__lt=int(cursor))
 
     rows = list(messages.order_by("-sequence")[: PAGE_SIZE + 1])
-    results = load_messages(rows[:PAGE_SIZE])
-    return CursorPage(results, str(results[-1].sequence) if len(rows) > PAGE_SIZE else None)
+    next_cursor = str(rows[PAGE_SIZE - 1].sequence) if len(rows) > PAGE_SIZE else None
+    return CursorPage(_load_items(rows[:PAGE_SIZE]), next_cursor)
 
 
 def list_document_versions(*, document_id: UUID, user: User) -> list[Message]:
@@ -57,8 +58,8 @@ def list_document_versions(*, document_id: UUID, user: User) -> list[Message]:
     document = get_document(document_id=document_id, user=user)
     messages = _select_items(document.project_id)
     if document.plan_id is None:
-        return load_messages(messages.filter(document=document))
-    return load_messages(
+        return _load_items(messages.filter(document=document))
+    return _load_items(
         messages.filter(document__plan_id=document.plan_id).order_by("-document__version")
     )
 
@@ -71,3 +72,8 @@ def _select_items(project_id: UUID) -> QuerySet[Message]:
         ~Exists(older_messages.filter(measurement_link=OuterRef("measurement_link"))),
         project_id=project_id,
     )
+
+
+def _load_items(rows: Iterable[Message]) -> list[Message]:
+    # An attachment can be deleted between the query of `rows` and its own.
+    return [item for item in load_messages(rows) if item.document or item.measurement_link]

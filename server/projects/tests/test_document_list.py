@@ -1,5 +1,6 @@
 import pytest
 
+from projects.selectors.messages import load_messages
 from tests.support.api import get_field_errors, get_json
 from tests.support.factories import ProjectFactory
 from tests.support.files import list_stored_files
@@ -115,3 +116,15 @@ def test_document_survives_while_a_change_order_refers_to_it(project, owner_api)
     owner_api.delete(f"/messages/{repost['id']}")
 
     assert download_document(owner_api, document).status_code == 200
+
+
+def test_document_that_is_deleted_while_the_list_loads_is_left_out(project, owner_api, monkeypatch):
+    message = get_json(upload_file(owner_api, project))
+
+    def delete_then_load(rows):
+        owner_api.delete(f"/messages/{message['id']}")
+        return load_messages(rows)
+
+    monkeypatch.setattr("projects.selectors.documents.load_messages", delete_then_load)
+
+    assert list_documents(owner_api, project) == []
