@@ -1,6 +1,5 @@
 """Identifies a file from its header, without decoding it or trusting its name."""
 
-from codecs import BOM_UTF8
 from dataclasses import dataclass
 from typing import BinaryIO
 
@@ -38,8 +37,9 @@ def inspect_file(file: BinaryIO) -> FileInfo:
 
 def _has_pdf_signature(file: BinaryIO) -> bool:
     file.seek(0)
-    header = file.read(PDF_HEADER_BYTES)
-    return header.removeprefix(BOM_UTF8).lstrip().startswith(PDF_SIGNATURE)
+    prefix, signature, _ = file.read(PDF_HEADER_BYTES).partition(PDF_SIGNATURE)
+    # Printer drivers and web scripts can prepend text. A binary prefix is an archive's header.
+    return bool(signature) and b"\0" not in prefix
 
 
 def _inspect_image(file: BinaryIO) -> FileInfo:

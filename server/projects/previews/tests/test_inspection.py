@@ -60,6 +60,7 @@ def test_image_over_pixel_limit_is_image():
     [
         pytest.param(encode_pdf(), id="valid"),
         pytest.param(b"\xef\xbb\xbf\r\n" + encode_pdf(), id="leading-whitespace"),
+        pytest.param(b"@PJL ENTER LANGUAGE=PDF\r\n" + encode_pdf(), id="leading-text"),
         pytest.param(encode_pdf()[:100], id="damaged"),
         pytest.param(encode_pdf(encrypt="secret"), id="password-protected"),
     ],
