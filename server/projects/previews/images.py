@@ -5,6 +5,7 @@ from io import BytesIO
 from typing import BinaryIO
 
 from PIL import Image, ImageCms, ImageFile, ImageOps
+from PIL.TiffImagePlugin import TiffImageFile
 from pillow_heif.as_plugin import register_heif_opener
 
 # Pillow also reads rarely audited formats, and EPS by starting Ghostscript.
@@ -17,9 +18,18 @@ def open_image(file: BinaryIO) -> ImageFile.ImageFile:
     return Image.open(file, formats=IMAGE_FORMATS)
 
 
-def render_image(file: BinaryIO, *, max_side_pixels: int) -> Image.Image:
-    """Decode the primary frame of `file`, reduced to at most `max_side_pixels` on each side."""
+def count_image_pages(file: BinaryIO) -> int:
+    """Count the pages of a scanned TIFF. Further frames of any other format are not pages."""
     source = open_image(file)
+    return source.n_frames if isinstance(source, TiffImageFile) else 1
+
+
+def render_image(file: BinaryIO, *, page_index: int = 0, max_side_pixels: int) -> Image.Image:
+    """Decode one page of `file`, reduced to at most `max_side_pixels` on each side."""
+    source = open_image(file)
+    # A HEIF file opens at its primary frame, whose index need not be 0.
+    if page_index > 0:
+        source.seek(page_index)
     ImageOps.exif_transpose(source, in_place=True)
     image = _convert_to_opaque_8_bit(source)
     image.thumbnail((max_side_pixels, max_side_pixels), Image.Resampling.LANCZOS)

@@ -7,12 +7,13 @@ import os
 import resource
 import sys
 from collections.abc import Iterator
+from itertools import islice
 from pathlib import Path
 from typing import BinaryIO, TypedDict
 
 from PIL import Image
 
-from projects.previews.images import render_image
+from projects.previews.images import count_image_pages, render_image
 from projects.previews.inspection import inspect_file
 from projects.previews.pdfs import open_pdf, render_pdf_page
 
@@ -35,7 +36,7 @@ def write_previews(*, source_path: Path, output_directory: Path) -> RenderResult
     page_file_names = []
     with source_path.open("rb") as file:
         pages, total_page_count = _render_pages(file)
-        for page_number, page in enumerate(pages, start=1):
+        for page_number, page in enumerate(islice(pages, MAX_PAGE_COUNT), start=1):
             file_name = f"page-{page_number}.jpg"
             _save_jpeg(page, output_directory / file_name)
             page_file_names.append(file_name)
@@ -55,14 +56,16 @@ def write_previews(*, source_path: Path, output_directory: Path) -> RenderResult
 
 def _render_pages(file: BinaryIO) -> tuple[Iterator[Image.Image], int]:
     """Return the page images, rendered one at a time, and the total page count of `file`."""
-    if not inspect_file(file).is_pdf:
-        return iter([render_image(file, max_side_pixels=MAX_PAGE_SIDE_PIXELS)]), 1
-    document = open_pdf(file)
+    if inspect_file(file).is_pdf:
+        document = open_pdf(file)
+        pages = (render_pdf_page(page, max_side_pixels=MAX_PAGE_SIDE_PIXELS) for page in document)
+        return pages, len(document)
+    page_count = count_image_pages(file)
     pages = (
-        render_pdf_page(document[index], max_side_pixels=MAX_PAGE_SIDE_PIXELS)
-        for index in range(min(len(document), MAX_PAGE_COUNT))
+        render_image(file, page_index=index, max_side_pixels=MAX_PAGE_SIDE_PIXELS)
+        for index in range(page_count)
     )
-    return pages, len(document)
+    return pages, page_count
 
 
 def _save_jpeg(image: Image.Image, path: Path) -> None:

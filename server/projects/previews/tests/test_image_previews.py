@@ -36,6 +36,27 @@ def test_small_image_is_one_page_of_its_own_size(render_content):
     assert previews.total_page_count == 1
 
 
+def test_each_page_of_a_scanned_tiff_is_rendered(render_content):
+    second_page = Image.new("1", (200, 400), 1)
+
+    previews = render_content(
+        encode_image(build_image(), "TIFF", compression="tiff_lzw", append_images=[second_page])
+    )
+
+    assert [read_image(path).size for path in previews.page_paths] == [(400, 200), (200, 400)]
+
+
+@pytest.mark.parametrize("image_format", ["GIF", "MPO"])
+def test_further_frames_of_other_formats_are_not_pages(render_content, image_format):
+    second_frame = Image.new("RGB", (400, 200))
+
+    previews = render_content(
+        encode_image(build_image(), image_format, append_images=[second_frame])
+    )
+
+    assert previews.total_page_count == 1
+
+
 def test_large_image_is_reduced(render_content):
     previews = render_content(encode_image(build_image((5000, 1250)), "JPEG"))
 
