@@ -13,9 +13,10 @@ from core.errors import ErrorCode, InvalidField
 from core.services.files import keep_staged_file, schedule_file_deletion, stage_file
 from profiles.services.profiles import publish_profile_changed
 from projects.models import Membership
+from projects.previews.images import render_image, save_jpeg
 from projects.selectors.memberships import select_project_ids
 
-AVATAR_SIZE = 512
+MAX_AVATAR_SIDE_PIXELS = 512
 # A phone camera's resolution. A small file can declare far more, and is decoded in this process.
 MAX_SOURCE_PIXELS = 16_000_000
 SOURCE_FORMATS = ["JPEG", "PNG", "WEBP"]
@@ -70,18 +71,16 @@ def _build_storage_key(version: UUID) -> str:
 def _encode_avatar(file: BinaryIO) -> BytesIO:
     """Return an upright, square JPEG without the metadata of `file`."""
     try:
-        with Image.open(file, formats=SOURCE_FORMATS) as source:
-            if source.width * source.height > MAX_SOURCE_PIXELS:
-                raise Image.DecompressionBombError
-            side_length = min(AVATAR_SIZE, *source.size)
-            upright = ImageOps.exif_transpose(source).convert("RGBA")
-    except (OSError, ValueError, SyntaxError, Image.DecompressionBombError):
+        width, height = Image.open(file, formats=SOURCE_FORMATS).size
+        if width * height > MAX_SOURCE_PIXELS:
+            raise Image.DecompressionBombError
+        image = render_image(file, max_side_pixels=max(width, height))
+    except Exception:
+        # Pillow's parsers raise arbitrary types on a malformed file.
         detail = f"file must be a JPEG, PNG or WebP image of at most {MAX_SOURCE_PIXELS} pixels"
         raise InvalidField("file", detail, ErrorCode.PHOTO_INVALID) from None
 
-    square = ImageOps.fit(upright, (side_length, side_length))
-    avatar = Image.new("RGB", square.size, "white")
-    avatar.paste(square, mask=square)
-    encoded = BytesIO()
-    avatar.save(encoded, "JPEG", quality=85)
-    return encoded
+    side_pixels = min(MAX_AVATAR_SIDE_PIXELS, width, height)
+    output = BytesIO()
+    save_jpeg(ImageOps.fit(image, (side_pixels, side_pixels)), output)
+    return output

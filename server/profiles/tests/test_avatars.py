@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from projects.previews.tests.samples import encode_image, encode_jpeg_with_damaged_exif
 from tests.support.api import get_field_errors, get_json, read_download
 from tests.support.files import build_image, list_stored_files
 from tests.support.requests import get_members_by_name, set_avatar
@@ -14,6 +15,19 @@ def test_avatar_is_a_square_jpeg_without_metadata(project, owner_api, client_api
     avatar_url = get_members_by_name(client_api, project)["Alex Rivera"]["avatarUrl"]
     image = Image.open(BytesIO(read_download(client_api.get(avatar_url.removeprefix("/api/v1")))))
     assert (image.format, image.size, dict(image.getexif())) == ("JPEG", (512, 512), {})
+
+
+@pytest.mark.parametrize(
+    ("mode", "color", "expected_color"),
+    [("RGBA", (0, 0, 0, 0), (255, 255, 255)), ("I;16", 0x8000, (128, 128, 128))],
+    ids=["transparent", "16-bit"],
+)
+def test_avatar_is_converted_to_opaque_rgb(owner, owner_api, mode, color, expected_color):
+    set_avatar(owner_api, encode_image(Image.new(mode, (40, 40), color), "PNG"))
+
+    image = Image.open(BytesIO(read_download(owner_api.get(f"/users/{owner.id}/avatar"))))
+
+    assert image.getpixel((20, 20)) == expected_color
 
 
 def test_new_avatar_has_a_new_url(owner_api):
@@ -56,8 +70,13 @@ def test_removal_ends_access_to_avatars_in_both_directions(
 
 @pytest.mark.parametrize(
     "content",
-    [b"<svg/>", build_image((400, 400))[:900], build_image((4100, 4100))],
-    ids=["svg", "truncated", "too many pixels"],
+    [
+        pytest.param(b"<svg/>", id="svg"),
+        pytest.param(build_image((400, 400))[:900], id="truncated"),
+        pytest.param(build_image((4100, 4100)), id="too-many-pixels"),
+        pytest.param(encode_jpeg_with_damaged_exif(), id="damaged-exif"),
+    ],
 )
+@pytest.mark.filterwarnings("ignore:.*tag 274")
 def test_unusable_image_is_refused(owner_api, content):
     assert get_field_errors(set_avatar(owner_api, content)) == {"file": "photo_invalid"}

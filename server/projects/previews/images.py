@@ -1,7 +1,8 @@
-"""Decodes raster images to upright, opaque sRGB."""
+"""Converts raster images to upright, opaque sRGB JPEGs."""
 
 from contextlib import suppress
 from io import BytesIO
+from pathlib import Path
 from typing import BinaryIO
 
 from PIL import Image, ImageCms, ImageFile, ImageOps
@@ -10,6 +11,7 @@ from pillow_heif.as_plugin import register_heif_opener
 
 # Pillow also reads rarely audited formats, and EPS by starting Ghostscript.
 IMAGE_FORMATS = ("JPEG", "PNG", "AVIF", "HEIF", "WEBP", "GIF", "TIFF", "BMP")
+JPEG_QUALITY = 85
 
 register_heif_opener()
 
@@ -34,6 +36,12 @@ def render_image(file: BinaryIO, *, page_index: int = 0, max_side_pixels: int) -
     image = _convert_to_opaque_8_bit(source)
     image.thumbnail((max_side_pixels, max_side_pixels), Image.Resampling.LANCZOS)
     return _convert_to_srgb(image, icc_profile=source.info.get("icc_profile"))
+
+
+def save_jpeg(image: Image.Image, output: Path | BinaryIO) -> None:
+    # Pillow copies some metadata, such as the comment, from `info` to the output.
+    image.info.clear()
+    image.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True)
 
 
 def _convert_to_opaque_8_bit(image: Image.Image) -> Image.Image:

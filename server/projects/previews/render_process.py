@@ -13,7 +13,7 @@ from typing import BinaryIO, TypedDict
 
 from PIL import Image
 
-from projects.previews.images import count_image_pages, render_image
+from projects.previews.images import count_image_pages, render_image, save_jpeg
 from projects.previews.inspection import inspect_file
 from projects.previews.pdfs import open_pdf, render_pdf_page
 
@@ -21,7 +21,6 @@ MAX_PAGE_COUNT = 100
 # The largest texture that every supported phone can display.
 MAX_PAGE_SIDE_PIXELS = 4096
 MAX_THUMBNAIL_SIDE_PIXELS = 720
-JPEG_QUALITY = 85
 THUMBNAIL_FILE_NAME = "thumbnail.jpg"
 
 
@@ -38,13 +37,13 @@ def write_previews(*, source_path: Path, output_directory: Path) -> RenderResult
         pages, total_page_count = _render_pages(file)
         for page_number, page in enumerate(islice(pages, MAX_PAGE_COUNT), start=1):
             file_name = f"page-{page_number}.jpg"
-            _save_jpeg(page, output_directory / file_name)
+            save_jpeg(page, output_directory / file_name)
             page_file_names.append(file_name)
 
     with Image.open(output_directory / page_file_names[0]) as first_page:
         width, height = first_page.size
         first_page.thumbnail((MAX_THUMBNAIL_SIDE_PIXELS, MAX_THUMBNAIL_SIDE_PIXELS))
-        _save_jpeg(first_page, output_directory / THUMBNAIL_FILE_NAME)
+        save_jpeg(first_page, output_directory / THUMBNAIL_FILE_NAME)
 
     return RenderResult(
         page_file_names=page_file_names,
@@ -66,12 +65,6 @@ def _render_pages(file: BinaryIO) -> tuple[Iterator[Image.Image], int]:
         for index in range(page_count)
     )
     return pages, page_count
-
-
-def _save_jpeg(image: Image.Image, path: Path) -> None:
-    # Pillow copies some metadata, such as the comment, from `info` to the output.
-    image.info.clear()
-    image.save(path, "JPEG", quality=JPEG_QUALITY, optimize=True)
 
 
 def main() -> None:

@@ -32,6 +32,11 @@ def encode_rotated_image(image_format):
     return encode_image(build_image(), image_format, exif=exif.tobytes())
 
 
+def encode_jpeg_with_damaged_exif():
+    short_tag, rational_tag = b"\x01\x12\x00\x03", b"\x01\x12\x00\x05"
+    return encode_rotated_image("JPEG").replace(short_tag, rational_tag)
+
+
 def encode_oversized_png():
     """Encode a PNG whose header declares 400 megapixels."""
     content = encode_image(Image.new("1", (1, 1)), "PNG")

@@ -7,6 +7,7 @@ from projects.previews.inspection import FileInfo, inspect_file
 from projects.previews.tests.samples import (
     build_image,
     encode_image,
+    encode_jpeg_with_damaged_exif,
     encode_oversized_png,
     encode_pdf,
     encode_rotated_image,
@@ -93,10 +94,7 @@ def test_other_content_is_neither_pdf_nor_image(content):
 
 @pytest.mark.filterwarnings("ignore:.*tag 274")
 def test_damaged_orientation_tag_raises_no_error():
-    short_tag, rational_tag = b"\x01\x12\x00\x03", b"\x01\x12\x00\x05"
-    content = encode_rotated_image("JPEG").replace(short_tag, rational_tag)
-
-    assert inspect_file(BytesIO(content)) == FileInfo()
+    assert inspect_file(BytesIO(encode_jpeg_with_damaged_exif())) == FileInfo()
 
 
 def test_leaves_file_readable_from_start():
