@@ -8,6 +8,7 @@ from rest_framework import serializers
 from rest_framework.utils.serializer_helpers import BindingDict
 
 from core.errors import ErrorCode, ErrorType
+from core.text import remove_format_characters
 
 
 class Serializer(serializers.Serializer[Any]):
@@ -61,7 +62,7 @@ class EmailField(serializers.EmailField):
         super().__init__(max_length=254, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        return remove_format_characters(super().to_internal_value(data)).strip().lower()
 
 
 class ErrorSerializer(Serializer):

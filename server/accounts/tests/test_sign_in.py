@@ -16,8 +16,11 @@ def fail_sign_ins(email, count, **options):
     return [sign_in(email, "wrong password", **options).status_code for _ in range(count)]
 
 
-def test_email_ignores_case_and_outer_spaces(client_user):
-    assert get_json(sign_in(" Dana@Example.com "))["user"]["id"] == str(client_user.id)
+@pytest.mark.parametrize(
+    "email", [" Dana@Example.com ", "dana@example.com\u200b", "\u202adana@example.com \u202c"]
+)
+def test_email_ignores_case_outer_spaces_and_format_characters(client_user, email):
+    assert get_json(sign_in(email))["user"]["id"] == str(client_user.id)
 
 
 def test_wrong_password_gets_401(owner):

@@ -27,7 +27,9 @@ def test_first_version_is_1(version_1):
     assert version_1["latestDocumentId"] == version_1["id"]
 
 
-@pytest.mark.parametrize("plan_name", ["Level 1", "level  1 ", "LEVEL1", "Level\u00a01"])
+@pytest.mark.parametrize(
+    "plan_name", ["Level 1", "level  1 ", "LEVEL1", "Level\u00a01", "\u200eLevel 1"]
+)
 def test_same_name_in_any_spelling_makes_the_next_version(
     project, member_api, version_1, plan_name
 ):
