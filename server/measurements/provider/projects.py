@@ -8,6 +8,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 from http import HTTPStatus
+from typing import Any
 from urllib.parse import quote
 
 import httpx2
@@ -15,11 +16,12 @@ from authlib.integrations.httpx_client import AsyncOAuth2Client
 from django.conf import settings
 from rest_framework import serializers
 
-from core.serializers import Serializer, SingleLineField
+from core.serializers import Serializer, SingleLineField, TextField
 from measurements.errors import TokenRejected
 
 PAGE_SIZE = 50
 MAX_PROJECT_ID_LENGTH = 255
+DEFAULT_PROJECT_NAME = "Untitled project"
 
 
 @dataclass(frozen=True)
@@ -38,9 +40,9 @@ class ExternalProjectPage:
 
 class ProjectResponseSerializer(Serializer):
     id = serializers.CharField(max_length=MAX_PROJECT_ID_LENGTH)
-    name = SingleLineField()
-    modifiedAt = serializers.DateTimeField(source="modified_at")
-    viewerUrl = serializers.CharField(source="viewer_url", allow_blank=True)
+    name = SingleLineField(optional=True)
+    modifiedAt = serializers.DateTimeField()
+    viewerUrl = TextField(optional=True)
 
 
 class PageResponseSerializer(Serializer):
@@ -55,7 +57,7 @@ async def fetch_page(
     parameters = {"query": query, "cursor": cursor, "limit": str(PAGE_SIZE)}
     response = await _send_request(client, access_token, "/projects", parameters)
     page = PageResponseSerializer.parse_input(response.raise_for_status().json())
-    projects = [ExternalProject(**fields) for fields in page["projects"]]
+    projects = [_build_project(fields) for fields in page["projects"]]
     return ExternalProjectPage(projects, page["next_cursor"])
 
 
@@ -78,7 +80,16 @@ async def _fetch_project(
     if response.status_code == HTTPStatus.NOT_FOUND:
         return None
     fields = ProjectResponseSerializer.parse_input(response.raise_for_status().json())
-    return ExternalProject(**fields)
+    return _build_project(fields)
+
+
+def _build_project(fields: dict[str, Any]) -> ExternalProject:
+    return ExternalProject(
+        id=fields["id"],
+        name=fields.get("name") or DEFAULT_PROJECT_NAME,
+        modified_at=fields["modifiedAt"],
+        viewer_url=fields.get("viewerUrl", ""),
+    )
 
 
 async def _send_request(

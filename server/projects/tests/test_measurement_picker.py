@@ -57,6 +57,15 @@ def test_picker_marks_a_project_that_changed_since_it_was_shared(project, owner_
     assert get_json(open_picker(owner_api, project))["results"][0]["isUpdated"] is True
 
 
+def test_project_without_a_name_or_viewer_url_is_listed(project, owner_api, provider):
+    provider.connect_user(owner_api)
+    provider.send_command("PATCH", "projects/m1", name="", viewerUrl=None)
+
+    [result] = get_json(open_picker(owner_api, project))["results"]
+
+    assert result["name"] == "Untitled project"
+
+
 def test_server_without_a_provider_says_so(project, owner_api):
     assert get_error(open_picker(owner_api, project)) == (424, "measurement_not_configured")
 
