@@ -1,3 +1,4 @@
+import json
 from unittest.mock import Mock
 
 import pytest
@@ -11,12 +12,13 @@ from tests.support.api import ApiClient, get_json
 from tests.support.clock import advance_clock
 from tests.support.rate_limits import set_rate_limit
 from tests.support.requests import send_message
+from tests.support.sockets import TIMEOUT_SECONDS
 
 PONG = {"type": "pong"}
 
 
 def build_typing_frame(project):
-    return {"type": "typing", "projectId": str(project.id)}
+    return json.dumps({"type": "typing", "projectId": str(project.id)})
 
 
 async def test_handshake_selects_the_bearer_subprotocol(owner_api, open_socket):
@@ -94,7 +96,7 @@ async def test_session_that_ended_without_an_event_cannot_type_after_3_minutes(
     await DeviceSession.objects.filter(user=member).adelete()
 
     with advance_clock(minutes=3):
-        await socket.send_json_to(build_typing_frame(project))
+        await socket.send_frame(build_typing_frame(project))
 
         assert await socket.receive_close_code() == 4401
 
@@ -125,21 +127,21 @@ async def test_account_deletion_closes_the_socket(member_api, open_socket):
 @pytest.mark.parametrize(
     "frame",
     [
-        {"bytes_data": b'{"type": "ping"}'},
-        {"text_data": "ping"},
-        {"text_data": "null"},
-        {"text_data": "[" * 1024},
-        {"text_data": '{"type": "forward.event"}'},
-        {"text_data": '{"type": "typing"}'},
-        {"text_data": '{"type": "typing", "projectId": "abc"}'},
-        {"text_data": '{"type": "ping"}'.ljust(1025)},
+        b'{"type": "ping"}',
+        "ping",
+        "null",
+        "[" * 1024,
+        '{"type": "forward.event"}',
+        '{"type": "typing"}',
+        '{"type": "typing", "projectId": "abc"}',
+        '{"type": "ping"}'.ljust(1025),
     ],
 )
 async def test_invalid_frame_closes_that_socket_only(owner_api, open_socket, frame):
     socket = await open_socket(owner_api.access_token)
     other_socket = await open_socket(owner_api.access_token)
 
-    await socket.send_to(**frame)
+    await socket.send_frame(frame)
 
     assert await socket.receive_close_code() == 4400
     assert await other_socket.send_ping() == PONG
@@ -148,8 +150,8 @@ async def test_invalid_frame_closes_that_socket_only(owner_api, open_socket, fra
 async def test_closed_socket_leaves_no_subscription(owner_api, open_socket):
     socket = await open_socket(owner_api.access_token)
 
-    await socket.send_to(text_data="invalid")
-    await socket.wait()
+    await socket.send_frame("invalid")
+    await socket.wait(TIMEOUT_SECONDS)
 
     assert get_channel_layer("sockets").groups == {}
 
@@ -158,10 +160,11 @@ async def test_typing_reaches_the_other_members(project, owner, owner_api, clien
     owner_socket = await open_socket(owner_api.access_token)
     client_socket = await open_socket(client_api.access_token)
 
-    await owner_socket.send_json_to(build_typing_frame(project))
+    await owner_socket.send_frame(build_typing_frame(project))
 
     assert await client_socket.receive_event() == {
-        **build_typing_frame(project),
+        "type": "typing",
+        "projectId": str(project.id),
         "userId": str(owner.id),
     }
     assert await owner_socket.send_ping() == PONG
@@ -172,7 +175,7 @@ async def test_typing_of_a_non_member_is_ignored(
 ):
     socket = await open_socket(non_member_api.access_token)
 
-    await socket.send_json_to(build_typing_frame(project))
+    await socket.send_frame(build_typing_frame(project))
 
     assert await socket.send_ping() == PONG
     assert events.list_types(owner) == []
@@ -185,7 +188,7 @@ async def test_typing_beyond_the_limit_is_dropped(
     socket = await open_socket(owner_api.access_token)
 
     for _ in range(5):
-        await socket.send_json_to(build_typing_frame(project))
+        await socket.send_frame(build_typing_frame(project))
 
     assert await socket.send_ping() == PONG
     assert events.list_types(member) == ["typing", "typing"]
