@@ -20,14 +20,18 @@ REQUIRED_VARIABLES = {
 }
 
 
-def run_deploy_check(variables):
+def run_management_command(arguments, variables):
     return subprocess.run(
-        [sys.executable, "manage.py", "check", "--deploy", "--fail-level=WARNING"],
+        [sys.executable, "manage.py", *arguments],
         cwd=BASE_DIR,
         env=variables,
         capture_output=True,
         text=True,
     )
+
+
+def run_deploy_check(variables):
+    return run_management_command(["check", "--deploy", "--fail-level=WARNING"], variables)
 
 
 def test_deploy_check_is_clean():
@@ -50,6 +54,12 @@ def test_partly_configured_measurement_provider_is_named():
     result = run_deploy_check({**REQUIRED_VARIABLES, "MEASUREMENT_CLIENT_ID": "chalkline"})
 
     assert "Set the MEASUREMENT_CLIENT_SECRET environment variable" in result.stderr
+
+
+def test_events_are_scoped_to_the_redis_database():
+    variables = {**REQUIRED_VARIABLES, "REDIS_URL": "redis://redis.test/3"}
+
+    assert "'prefix': 'chalkline/3'" in run_management_command(["diffsettings"], variables).stdout
 
 
 @pytest.mark.parametrize(("value", "expected"), [("10/15m", (10, 900)), (" 5/h ", (5, 3600))])

@@ -28,7 +28,8 @@ DEFAULT_FROM_EMAIL = read_required("EMAIL_FROM", default=f"Chalkline <no-reply@{
 REDIS_URL = read_required("REDIS_URL")
 CHANNEL_LAYERS["default"] = {
     "BACKEND": "channels_redis.pubsub.RedisPubSubChannelLayer",
-    "CONFIG": {"hosts": [REDIS_URL]},
+    # Redis shares its pub/sub channels between databases, so the prefix keeps deployments apart.
+    "CONFIG": {"hosts": [REDIS_URL], "prefix": f"chalkline{urlsplit(REDIS_URL).path}"},
 }
 CELERY_BROKER_URL = REDIS_URL
 # A request must not wait for an unresponsive Redis; a periodic task enqueues what was lost.
