@@ -3,17 +3,19 @@ from uuid import UUID
 from celery import shared_task
 from django.conf import settings
 
+# `enqueue_pending_work` enqueues unfinished work again, so earlier copies expire and cannot
+# accumulate behind a server that times out.
+RETRY_INTERVAL_SECONDS = settings.TASK_RETRY_INTERVAL.total_seconds()
 
-# The periodic task enqueues an unsent e-mail again, so earlier copies expire and cannot pile up
-# behind an SMTP server that times out.
-@shared_task(expires=settings.TASK_RETRY_INTERVAL.total_seconds())
+
+@shared_task(expires=RETRY_INTERVAL_SECONDS)
 def send_email(email_id: UUID) -> None:
     from core.services import emails
 
     emails.send_email(email_id=email_id)
 
 
-@shared_task
+@shared_task(expires=RETRY_INTERVAL_SECONDS)
 def delete_files(deletion_id: UUID) -> None:
     from core.services import files
 

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from celery import shared_task
+from django.conf import settings
 
 
 @shared_task
@@ -17,7 +18,7 @@ def purge_project(project_id: UUID) -> None:
     projects.purge_project(project_id=project_id)
 
 
-@shared_task
+@shared_task(expires=settings.LINK_CHECK_INTERVAL.total_seconds())
 def check_measurement_links(project_id: UUID) -> None:
     from projects.services import measurement_link_checks
 

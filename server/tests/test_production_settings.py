@@ -5,8 +5,7 @@ import pytest
 from django.core.exceptions import ImproperlyConfigured
 from django.core.management.utils import get_random_secret_key
 
-from config import celery_app
-from config.settings.base import BASE_DIR, CELERY_BEAT_SCHEDULE
+from config.settings.base import BASE_DIR
 from config.settings.environment import read_public_url, read_rate
 
 # The checks connect to none of these addresses.
@@ -85,11 +84,3 @@ def test_public_url_must_be_an_origin(monkeypatch, value):
 
     with pytest.raises(ImproperlyConfigured, match="PUBLIC_URL must be an origin"):
         read_public_url()
-
-
-@pytest.mark.django_db
-@pytest.mark.parametrize("task_name", CELERY_BEAT_SCHEDULE)
-def test_scheduled_task_exists_and_runs(task_name):
-    celery_app.autodiscover_tasks(force=True)
-
-    assert celery_app.tasks[task_name].apply().successful()

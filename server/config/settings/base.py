@@ -160,10 +160,17 @@ CELERY_TASK_IGNORE_RESULT = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 # A worker that renders a long PDF must not hold back e-mails that another worker could send.
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
+# These tasks are enqueued by the hundred, and e-mails would expire behind them. The Redis broker
+# delivers lower numbers first, and the default is 0.
+CELERY_TASK_ROUTES = {
+    "core.tasks.delete_files": {"priority": 9},
+    "projects.tasks.check_measurement_links": {"priority": 9},
+}
 TASK_RETRY_INTERVAL = timedelta(seconds=env.int("TASK_RETRY_SECONDS", 60))
 PREVIEW_RETRY_DELAY = timedelta(seconds=env.int("PREVIEW_RETRY_SECONDS", 600))
+LINK_CHECK_INTERVAL = timedelta(minutes=15)
 CELERY_BEAT_SCHEDULE = {
-    # A run expires when the next is due, so none pile up while the workers are down.
+    # A run expires when the next is due, so none accumulate while the workers are down.
     task: {"task": task, "schedule": interval, "options": {"expires": interval.total_seconds()}}
     for task, interval in {
         "core.tasks.enqueue_pending_work": TASK_RETRY_INTERVAL,
@@ -171,7 +178,7 @@ CELERY_BEAT_SCHEDULE = {
         "accounts.tasks.delete_idle_sessions": timedelta(hours=1),
         "projects.tasks.enqueue_pending_work": TASK_RETRY_INTERVAL,
         "projects.tasks.queue_unread_emails": timedelta(minutes=1),
-        "projects.tasks.enqueue_measurement_link_checks": timedelta(minutes=15),
+        "projects.tasks.enqueue_measurement_link_checks": LINK_CHECK_INTERVAL,
     }.items()
 }
 
