@@ -22,4 +22,4 @@ urlpatterns = [
     *projects.page_urlpatterns,
 ]
 
-handler404 = "core.views.render_not_found"
+handler404 = "core.views.pages.render_not_found"

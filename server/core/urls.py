@@ -1,7 +1,7 @@
 from django.urls import path
 
-from core import views
+from core.views import api, pages
 
-api_urlpatterns = [path("health", views.HealthView.as_view())]
+api_urlpatterns = [path("health", api.HealthView.as_view())]
 
-page_urlpatterns = [path("assets/<name>", views.serve_asset, name="asset")]
+page_urlpatterns = [path("assets/<name>", pages.serve_asset, name="asset")]

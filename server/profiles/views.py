@@ -20,7 +20,7 @@ from profiles.serializers import (
 from profiles.services.account_deletion import delete_account
 from profiles.services.avatars import delete_avatar, get_avatar_key, set_avatar
 from profiles.services.profiles import update_profile
-from projects.services.departures import list_ownership_transfers
+from projects.services.user_removal import list_ownership_transfers
 
 
 class ProfileView(APIView):

@@ -19,7 +19,7 @@ from accounts.services.platform_sign_in import sign_in_with_platform
 from accounts.services.sessions import end_session, refresh_access_token, sign_in, start_session
 from accounts.services.users import create_user
 from core.client_address import get_client_address
-from core.views import PublicAPIView
+from core.views.api import PublicAPIView
 
 
 class SignUpView(PublicAPIView):

@@ -1,4 +1,4 @@
-"""Calls to Redis that follow a commit. Each may be lost: the database holds what matters."""
+"""Calls to Redis that follow a commit. Each may be lost, because the database is authoritative."""
 
 import logging
 import time

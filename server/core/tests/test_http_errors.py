@@ -1,6 +1,6 @@
 import pytest
 
-from core.views import ASSET_CONTENT_TYPES
+from core.views.pages import ASSET_CONTENT_TYPES
 from tests.support.api import get_error
 from tests.support.requests import upload_file
 

@@ -5,7 +5,7 @@ import pytest
 from asgiref.sync import sync_to_async
 from django.db import connection
 
-from core.views import HealthView
+from core.views.api import HealthView
 from tests.support.api import get_json
 from tests.support.asgi import HttpRequest
 from tests.support.requests import upload_file

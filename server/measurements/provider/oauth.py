@@ -61,11 +61,9 @@ async def _parse_tokens(token_request: Awaitable[Any]) -> Tokens:
         if error.error == "invalid_grant":
             raise TokenRejected from None
         raise
-    lifetime_seconds = fields["expires_in"]
+    lifetime = timedelta(seconds=fields["expires_in"] or 0)
     return Tokens(
         access_token=fields["access_token"],
         refresh_token=fields["refresh_token"] or "",
-        expires_at=timezone.now() + timedelta(seconds=lifetime_seconds)
-        if lifetime_seconds
-        else None,
+        expires_at=timezone.now() + lifetime if lifetime else None,
     )

@@ -93,10 +93,11 @@ def disconnect_account(*, user: User) -> None:
 
 def _revoke_tokens(connection: ExternalConnection) -> None:
     deadline = start_deadline()
-    for token_type, token in {
+    tokens_by_type = {
         "refresh_token": decrypt_token(connection.encrypted_refresh_token),
         "access_token": decrypt_token(connection.encrypted_access_token),
-    }.items():
+    }
+    for token_type, token in tokens_by_type.items():
         if token:
             revoke_token = partial(oauth.revoke_token, token=token, token_type=token_type)
             call_provider(revoke_token, deadline=deadline)

@@ -6,7 +6,7 @@ from accounts.services.users import lock_user
 from core.models import OutgoingEmail
 from measurements.services.connections import disconnect_account
 from profiles.services.avatars import schedule_avatar_deletion
-from projects.services.departures import remove_user_from_projects
+from projects.services.user_removal import remove_user_from_projects
 
 
 def delete_account(*, user: User) -> None:

@@ -23,7 +23,7 @@ SOURCE_FORMATS = ["JPEG", "PNG", "WEBP"]
 
 
 def get_avatar_key(*, user_id: UUID, viewer: User) -> str:
-    """Return the storage key of a photo that `viewer` may see: their own or a fellow member's."""
+    """Return the storage key of an avatar, if its user is `viewer` or shares a project."""
     shared_memberships = Membership.objects.current().filter(
         user_id=user_id, project__in=select_project_ids(user=viewer)
     )
@@ -49,6 +49,12 @@ def delete_avatar(*, user: User) -> User:
     return _replace_avatar(user, version=None)
 
 
+def schedule_avatar_deletion(user: User) -> None:
+    if user.avatar_version:
+        directory = posixpath.dirname(_build_storage_key(user.avatar_version))
+        schedule_file_deletion(directories=[directory])
+
+
 def _replace_avatar(user: User, version: UUID | None) -> User:
     user = lock_user(user_id=user.id)
     schedule_avatar_deletion(user)
@@ -56,12 +62,6 @@ def _replace_avatar(user: User, version: UUID | None) -> User:
     user.save(update_fields=["avatar_version"])
     publish_profile_changed(user)
     return user
-
-
-def schedule_avatar_deletion(user: User) -> None:
-    if user.avatar_version:
-        directory = posixpath.dirname(_build_storage_key(user.avatar_version))
-        schedule_file_deletion(directories=[directory])
 
 
 def _build_storage_key(version: UUID) -> str:

@@ -47,8 +47,8 @@ def post_change_order(
     if original := precheck_post(key, roles=TEAM_ROLES):
         return original
 
-    staging = stage_document(key=key, kind=None, file=file, file_name=file_name) if file else None
-    with staging or nullcontext() as document:
+    staging = stage_document(key=key, file=file, file_name=file_name) if file else nullcontext()
+    with staging as document:
 
         def build_message(project: Project) -> Message:
             _set_currency_once(project, currency)

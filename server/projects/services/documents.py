@@ -47,9 +47,9 @@ def upload_document(
 
 @contextmanager
 def stage_document(
-    *, key: PostKey, kind: str | None, file: BinaryIO, file_name: str
+    *, key: PostKey, kind: str | None = None, file: BinaryIO, file_name: str
 ) -> Iterator[Document]:
-    """Store `file` and yield its unsaved document. With `kind` None, the content decides."""
+    """Store `file` and yield its unsaved document. Without `kind`, the content determines it."""
     file_info = inspect_file(file)
     has_preview = file_info.is_image or file_info.is_pdf
     if kind == DocumentKind.PHOTO and not file_info.is_image:

@@ -60,12 +60,9 @@ def _join_project(user: User, invite: Invite) -> UUID:
     project.memberships.update_or_create(
         user=user, defaults={"role": invite.role, "joined_at": now, "removed_at": None}
     )
-    # An invite to the user's own address is settled too if they joined with a share code.
-    if (
-        project.invites.pending()
-        .filter(email__in=[invite.email, user.email])
-        .update(accepted_at=now)
-    ):
+    # An invite to the user's own address also counts as accepted if they joined with a share code.
+    email_invites = project.invites.pending().filter(email__in=[invite.email, user.email])
+    if email_invites.update(accepted_at=now):
         publish_invite_changed(project)
     append_system_message(project, SystemEventKind.MEMBER_JOINED, actor=user, role=invite.role)
     publish_project_event(EventType.PROJECT_UPDATED, project_id=project.id)

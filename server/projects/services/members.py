@@ -55,13 +55,6 @@ def leave_project(*, project_id: UUID, user: User) -> None:
     append_system_message(project, SystemEventKind.MEMBER_LEFT, actor=user)
 
 
-def _end_membership(project: Project, membership: Membership) -> None:
-    # Published first, so that the recipients still include the person whose access ends.
-    publish_project_event(EventType.PROJECT_UPDATED, project_id=project.id)
-    membership.removed_at = timezone.now()
-    membership.save(update_fields=["removed_at"])
-
-
 @transaction.atomic
 def update_membership(
     *, project_id: UUID, user: User, muted: bool | None = None, last_read_sequence: int = 0
@@ -93,3 +86,10 @@ def _get_non_owner_membership(project: Project, user_id: UUID) -> Membership:
     if membership.role == Role.OWNER:
         raise PermissionDenied("userId must not be the owner of the project")
     return membership
+
+
+def _end_membership(project: Project, membership: Membership) -> None:
+    # Published first, so that the recipients still include the person whose access ends.
+    publish_project_event(EventType.PROJECT_UPDATED, project_id=project.id)
+    membership.removed_at = timezone.now()
+    membership.save(update_fields=["removed_at"])

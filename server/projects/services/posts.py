@@ -60,6 +60,7 @@ def _check_post(key: PostKey, membership: Membership, roles: Collection[Role]) -
     originals = Message.objects.filter(
         project_id=key.project_id, sender=key.sender, client_temp_id=key.client_temp_id
     )
+    # Nearly every post is new, and `exists` is cheaper than selecting all columns.
     if originals.exists():
         return PostResult(originals.get(), is_created=False)
     require_role(membership, roles)

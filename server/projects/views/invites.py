@@ -8,7 +8,7 @@ from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
 from core.client_address import get_client_address
-from core.views import PublicAPIView, build_creation_response
+from core.views.api import PublicAPIView, build_creation_response
 from projects.serializers.invites import (
     AcceptInviteSerializer,
     CreateInviteSerializer,

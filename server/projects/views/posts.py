@@ -7,7 +7,7 @@ from rest_framework.response import Response
 
 from accounts.authentication import AuthenticatedRequest
 from core.serializers import Serializer
-from core.views import build_creation_response
+from core.views.api import build_creation_response
 from projects.serializers.messages import MessageSerializer
 from projects.services.posts import PostKey, PostResult
 

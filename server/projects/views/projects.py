@@ -6,7 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import AuthenticatedRequest
-from core.views import build_creation_response
+from core.views.api import build_creation_response
 from projects.models import ProjectStatus
 from projects.selectors.projects import get_project_summary, list_project_summaries
 from projects.serializers.projects import (

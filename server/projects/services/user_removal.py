@@ -1,4 +1,4 @@
-"""What happens to projects when one of their people deletes their account."""
+"""Removes a user from all projects when the account is deleted, and transfers ownership."""
 
 from collections.abc import Iterable
 from dataclasses import dataclass
