@@ -90,7 +90,7 @@ def signed_out_api(db):
 
 
 @pytest.fixture
-def events(monkeypatch):
+def event_recorder(monkeypatch):
     recorder = EventRecorder()
     monkeypatch.setattr(get_channel_layer(), "group_send", recorder.group_send)
     return recorder
@@ -130,7 +130,7 @@ def fake_provider():
 
 
 @pytest.fixture
-def provider(fake_provider, settings):
+def measurement_provider(fake_provider, settings):
     settings.MEASUREMENT_PROVIDER = {
         "client_id": credentials.CLIENT_ID,
         "client_secret": credentials.CLIENT_SECRET,

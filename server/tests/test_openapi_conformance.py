@@ -32,9 +32,11 @@ schema.app = get_wsgi_application()
 
 
 @pytest.fixture
-def existing_ids(transactional_db, project, owner_api, member, provider, stopped_worker):
+def existing_ids(
+    transactional_db, project, owner_api, member, measurement_provider, stopped_worker
+):
     """Fill the project with every type of message, and return an id for each path parameter."""
-    provider.connect_user(owner_api)
+    measurement_provider.connect_user(owner_api)
     plan_message = get_json(upload_plan(owner_api, project))
     reply = get_json(send_message(owner_api, project, replyToId=plan_message["id"]))
     get_json(share_measurement(owner_api, project))

@@ -117,13 +117,13 @@ def test_every_route_has_a_row():
 
 
 @pytest.fixture
-def call_route(route, project, owner_api, member_api, provider):
+def call_route(route, project, owner_api, member_api, measurement_provider):
     """Create what `route` refers to, and return a function that calls it and rolls back."""
     method, path_template = route.split()
-    colleague = MembershipFactory.create(project=project).user
+    other_member = MembershipFactory.create(project=project).user
     invite = get_json(create_invite(owner_api, project))
     body = {**BODY, "token": get_invite_token(invite)}
-    ids = {"projectId": project.id, "userId": colleague.id, "inviteId": invite["id"]}
+    ids = {"projectId": project.id, "userId": other_member.id, "inviteId": invite["id"]}
     if "{messageId}" in route:
         ids["messageId"] = get_json(send_message(member_api, project))["id"]
     if "{changeOrderId}" in route:
@@ -131,12 +131,12 @@ def call_route(route, project, owner_api, member_api, provider):
     if "{documentId}" in route:
         ids["documentId"] = get_json(upload_photo(member_api, project))["document"]["id"]
     if "{userId}/avatar" in route:
-        set_avatar(ApiClient.sign_in_as(colleague))
+        set_avatar(ApiClient.sign_in_as(other_member))
     if "/measurement-" in route:
-        provider.connect_user(owner_api)
-        provider.connect_user(member_api)
+        measurement_provider.connect_user(owner_api)
+        measurement_provider.connect_user(member_api)
     if route == "POST /auth/sign-in":
-        body["email"] = colleague.email
+        body["email"] = other_member.email
     url = f"{path_template.format(pageNumber=1, **ids)}?{QUERY_STRING}"
 
     @transaction.atomic

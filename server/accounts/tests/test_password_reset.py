@@ -40,11 +40,11 @@ def test_link_replaces_the_password(owner, reset_link):
 
 
 def test_reset_signs_out_every_device(owner, reset_link):
-    devices = [ApiClient.sign_in_as(owner), ApiClient.sign_in_as(owner)]
+    device_apis = [ApiClient.sign_in_as(owner), ApiClient.sign_in_as(owner)]
 
     submit_password(reset_link)
 
-    assert [device.get("/me").status_code for device in devices] == [401, 401]
+    assert [api.get("/me").status_code for api in device_apis] == [401, 401]
 
 
 def test_reset_lifts_the_sign_in_throttle(owner, reset_link):

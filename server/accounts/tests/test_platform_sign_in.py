@@ -32,7 +32,7 @@ def key_set_origin():
 
 
 @pytest.fixture(autouse=True)
-def providers(db, settings, key_set_origin):
+def provider_settings(db, settings, key_set_origin):
     settings.PLATFORM_SIGN_IN_PROVIDERS = {
         name: {
             **provider,
@@ -120,14 +120,14 @@ def test_invalid_id_token_is_rejected(overrides):
     )
 
 
-def test_provider_without_a_client_id_is_rejected(providers):
-    providers["apple"]["client_ids"] = []
+def test_provider_without_a_client_id_is_rejected(provider_settings):
+    provider_settings["apple"]["client_ids"] = []
 
     assert get_error(sign_in_with_platform(build_id_token())) == (401, "invalid_id_token")
 
 
 @pytest.mark.logs_errors
-def test_failing_key_set_gets_503(providers, key_set_origin):
-    providers["apple"]["key_set_url"] = f"{key_set_origin}/failing"
+def test_failing_key_set_gets_503(provider_settings, key_set_origin):
+    provider_settings["apple"]["key_set_url"] = f"{key_set_origin}/failing"
 
     assert get_error(sign_in_with_platform(build_id_token())) == (503, "service_unavailable")

@@ -27,7 +27,7 @@ class SmtpHandler:
 
 
 @pytest.fixture
-def smtp(settings, unused_tcp_port):
+def smtp_server(settings, unused_tcp_port):
     settings.EMAIL_BACKEND = "django.core.mail.backends.smtp.EmailBackend"
     settings.EMAIL_HOST = "127.0.0.1"
     settings.EMAIL_PORT = unused_tcp_port
@@ -47,30 +47,30 @@ def send_invite(project, owner_api):
     [("Küche 🏠", "Küche 🏠"), ("=?utf-8?q?Other?=", "= ?utf-8?q?Other?=")],
 )
 def test_subject_arrives_as_text(
-    project, owner_api, smtp, send_invite, project_name, expected_name
+    project, owner_api, smtp_server, send_invite, project_name, expected_name
 ):
     owner_api.patch(f"/projects/{project.id}", {"name": project_name})
 
     send_invite()
 
-    assert smtp.messages[0]["Subject"] == f"Alex Rivera invited you to {expected_name}"
+    assert smtp_server.messages[0]["Subject"] == f"Alex Rivera invited you to {expected_name}"
 
 
 @pytest.mark.logs_errors
-def test_email_is_sent_once_after_an_smtp_outage(smtp, send_invite):
-    smtp.refusal = "421 Service not available"
+def test_email_is_sent_once_after_an_smtp_outage(smtp_server, send_invite):
+    smtp_server.refusal = "421 Service not available"
     assert send_invite().status_code == 201
-    assert smtp.messages == []
+    assert smtp_server.messages == []
 
-    smtp.refusal = None
+    smtp_server.refusal = None
     run_task(tasks.enqueue_pending_work)
     run_task(tasks.enqueue_pending_work)
 
-    assert [message["To"] for message in smtp.messages] == ["sam@example.com"]
+    assert [message["To"] for message in smtp_server.messages] == ["sam@example.com"]
 
 
-def test_permanently_refused_recipient_is_not_retried(smtp, send_invite):
-    smtp.refusal = "550 No such user"
+def test_permanently_refused_recipient_is_not_retried(smtp_server, send_invite):
+    smtp_server.refusal = "550 No such user"
 
     send_invite()
 
@@ -80,10 +80,10 @@ def test_permanently_refused_recipient_is_not_retried(smtp, send_invite):
 @pytest.mark.logs_errors
 @pytest.mark.usefixtures("stopped_worker")
 @pytest.mark.parametrize(("days", "expected_count"), [(2, 1), (4, 0)])
-def test_lost_task_is_repeated_for_3_days(smtp, send_invite, days, expected_count):
+def test_lost_task_is_repeated_for_3_days(smtp_server, send_invite, days, expected_count):
     send_invite()
 
     with advance_clock(days=days):
         run_task(tasks.enqueue_pending_work)
 
-    assert len(smtp.messages) == expected_count
+    assert len(smtp_server.messages) == expected_count

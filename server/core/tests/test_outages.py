@@ -54,10 +54,10 @@ def test_database_restart_fails_at_most_one_request(signed_out_api, monkeypatch)
     connection.close()
     pool = connection.pool
     with ExitStack() as stack:
-        pooled = [stack.enter_context(pool.connection()) for _ in range(pool.max_size)]
-    with psycopg.connect(**pool.kwargs) as observer:
-        for pooled_connection in pooled:
-            observer.execute(
+        pooled_connections = [stack.enter_context(pool.connection()) for _ in range(pool.max_size)]
+    with psycopg.connect(**pool.kwargs) as admin_connection:
+        for pooled_connection in pooled_connections:
+            admin_connection.execute(
                 "SELECT pg_terminate_backend(%s)", [pooled_connection.info.backend_pid]
             )
 

@@ -23,7 +23,7 @@ def test_server_without_a_provider_reports_it(owner_api):
     )
 
 
-def test_authorization_url_uses_pkce_and_the_public_redirect_uri(owner_api, provider):
+def test_authorization_url_uses_pkce_and_the_public_redirect_uri(owner_api, measurement_provider):
     authorization = get_json(owner_api.post("/measurement/authorization"))
 
     query = dict(parse_qsl(urlsplit(authorization["authorizationUrl"]).query))
@@ -36,23 +36,23 @@ def test_authorization_url_uses_pkce_and_the_public_redirect_uri(owner_api, prov
     assert not {"code_verifier", "client_secret"} & query.keys()
 
 
-def test_connecting_returns_the_status_and_no_token(owner_api, provider):
-    assert provider.connect_user(owner_api) == {
+def test_connecting_returns_the_status_and_no_token(owner_api, measurement_provider):
+    assert measurement_provider.connect_user(owner_api) == {
         "isConfigured": True,
         "isConnected": True,
         "connectedAt": ANY,
     }
 
 
-def test_state_works_once(owner_api, provider):
-    redirect_parameters = provider.authorize_user(owner_api)
+def test_state_works_once(owner_api, measurement_provider):
+    redirect_parameters = measurement_provider.authorize_user(owner_api)
     complete_authorization(owner_api, redirect_parameters)
 
     assert get_field_errors(complete_authorization(owner_api, redirect_parameters)) == STATE_INVALID
 
 
-def test_state_expires(owner_api, provider):
-    redirect_parameters = provider.authorize_user(owner_api)
+def test_state_expires(owner_api, measurement_provider):
+    redirect_parameters = measurement_provider.authorize_user(owner_api)
 
     with advance_clock(minutes=16):
         assert (
@@ -61,8 +61,8 @@ def test_state_expires(owner_api, provider):
         )
 
 
-def test_state_works_only_for_its_user(owner_api, member_api, provider):
-    redirect_parameters = provider.authorize_user(owner_api)
+def test_state_works_only_for_its_user(owner_api, member_api, measurement_provider):
+    redirect_parameters = measurement_provider.authorize_user(owner_api)
 
     assert (
         get_field_errors(complete_authorization(member_api, redirect_parameters)) == STATE_INVALID
@@ -70,8 +70,8 @@ def test_state_works_only_for_its_user(owner_api, member_api, provider):
     assert complete_authorization(owner_api, redirect_parameters).status_code == 200
 
 
-def test_wrong_code_is_rejected(owner_api, provider):
-    redirect_parameters = {**provider.authorize_user(owner_api), "code": "wrong"}
+def test_wrong_code_is_rejected(owner_api, measurement_provider):
+    redirect_parameters = {**measurement_provider.authorize_user(owner_api), "code": "wrong"}
 
     assert get_error(complete_authorization(owner_api, redirect_parameters)) == (
         424,
@@ -80,9 +80,11 @@ def test_wrong_code_is_rejected(owner_api, provider):
 
 
 @pytest.mark.parametrize("mode", ["unreachable", "slow", "malformed"])
-def test_failing_token_endpoint_stores_no_connection(owner_api, provider, settings, mode):
-    redirect_parameters = provider.authorize_user(owner_api)
-    provider.set_mode(mode)
+def test_failing_token_endpoint_stores_no_connection(
+    owner_api, measurement_provider, settings, mode
+):
+    redirect_parameters = measurement_provider.authorize_user(owner_api)
+    measurement_provider.set_mode(mode)
     settings.MEASUREMENT_TIMEOUT_SECONDS = 0.3
 
     assert get_error(complete_authorization(owner_api, redirect_parameters)) == (
@@ -92,17 +94,17 @@ def test_failing_token_endpoint_stores_no_connection(owner_api, provider, settin
     assert not ExternalConnection.objects.exists()
 
 
-def test_reconnecting_recovers_from_revoked_tokens(project, owner_api, provider):
-    provider.connect_user(owner_api)
-    provider.send_command("POST", "revoke-tokens")
+def test_reconnecting_recovers_from_revoked_tokens(project, owner_api, measurement_provider):
+    measurement_provider.connect_user(owner_api)
+    measurement_provider.send_command("POST", "revoke-tokens")
 
-    provider.connect_user(owner_api)
+    measurement_provider.connect_user(owner_api)
 
     assert open_picker(owner_api, project).status_code == 200
 
 
-def test_disconnecting_revokes_the_tokens(project, owner_api, provider):
-    provider.connect_user(owner_api)
+def test_disconnecting_revokes_the_tokens(project, owner_api, measurement_provider):
+    measurement_provider.connect_user(owner_api)
     connection = ExternalConnection.objects.get()
 
     owner_api.delete("/measurement/connection")
@@ -111,9 +113,11 @@ def test_disconnecting_revokes_the_tokens(project, owner_api, provider):
     assert get_error(open_picker(owner_api, project)) == (424, "measurement_token_rejected")
 
 
-def test_disconnecting_deletes_the_tokens_while_the_provider_is_down(owner_api, provider):
-    provider.connect_user(owner_api)
-    provider.set_mode("unreachable")
+def test_disconnecting_deletes_the_tokens_while_the_provider_is_down(
+    owner_api, measurement_provider
+):
+    measurement_provider.connect_user(owner_api)
+    measurement_provider.set_mode("unreachable")
 
     assert owner_api.delete("/measurement/connection").status_code == 204
     assert not ExternalConnection.objects.exists()

@@ -15,56 +15,60 @@ from tests.support.threads import run_concurrently
 
 
 @pytest.fixture(autouse=True)
-def connection(owner_api, provider):
-    provider.connect_user(owner_api)
+def external_connection(owner_api, measurement_provider):
+    measurement_provider.connect_user(owner_api)
     return ExternalConnection.objects.get()
 
 
-def list_tokens(connection):
+def list_tokens(external_connection):
     return [
-        decrypt_token(connection.encrypted_access_token),
-        decrypt_token(connection.encrypted_refresh_token),
+        decrypt_token(external_connection.encrypted_access_token),
+        decrypt_token(external_connection.encrypted_refresh_token),
     ]
 
 
-def test_tokens_are_not_stored_in_plain_text(connection):
+def test_tokens_are_not_stored_in_plain_text(external_connection):
     row = str(ExternalConnection.objects.values().get())
 
-    assert [token for token in list_tokens(connection) if token in row] == []
+    assert [token for token in list_tokens(external_connection) if token in row] == []
 
 
-def test_tokens_are_not_logged(project, owner_api, provider, connection, caplog):
-    provider.set_mode("malformed")
+def test_tokens_are_not_logged(
+    project, owner_api, measurement_provider, external_connection, caplog
+):
+    measurement_provider.set_mode("malformed")
 
     with caplog.at_level(logging.INFO):
         open_picker(owner_api, project)
         owner_api.delete("/measurement/connection")
 
     assert "request failed" in caplog.text
-    assert [token for token in list_tokens(connection) if token in caplog.text] == []
+    assert [token for token in list_tokens(external_connection) if token in caplog.text] == []
 
 
-def test_rotated_refresh_token_is_stored_for_the_next_refresh(project, owner_api, provider):
+def test_rotated_refresh_token_is_stored_for_the_next_refresh(
+    project, owner_api, measurement_provider
+):
     for _ in range(2):
-        provider.send_command("POST", "expire-access-tokens")
+        measurement_provider.send_command("POST", "expire-access-tokens")
         assert open_picker(owner_api, project).status_code == 200
 
-    assert provider.get_stats()["refreshCount"] == 2
+    assert measurement_provider.get_stats()["refreshCount"] == 2
 
 
-def test_token_is_refreshed_when_its_lifetime_has_passed(project, owner_api, provider):
+def test_token_is_refreshed_when_its_lifetime_has_passed(project, owner_api, measurement_provider):
     ExternalConnection.objects.update(expires_at=timezone.now())
 
     assert open_picker(owner_api, project).status_code == 200
-    assert provider.get_stats()["refreshCount"] == 1
+    assert measurement_provider.get_stats()["refreshCount"] == 1
 
 
-def test_failed_refresh_does_not_block_the_next_one(project, owner_api, provider):
+def test_failed_refresh_does_not_block_the_next_one(project, owner_api, measurement_provider):
     ExternalConnection.objects.update(expires_at=timezone.now())
-    provider.set_mode("unreachable")
+    measurement_provider.set_mode("unreachable")
     open_picker(owner_api, project)
 
-    provider.set_mode("normal")
+    measurement_provider.set_mode("normal")
 
     assert open_picker(owner_api, project).status_code == 200
 
@@ -77,23 +81,23 @@ def test_refresh_of_a_killed_process_is_taken_over(project, owner_api):
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_requests_refresh_once(project, owner_api, provider):
-    provider.send_command("POST", "expire-access-tokens")
+def test_concurrent_requests_refresh_once(project, owner_api, measurement_provider):
+    measurement_provider.send_command("POST", "expire-access-tokens")
 
     responses = run_concurrently([partial(open_picker, owner_api, project)] * 6)
 
     assert [response.status_code for response in responses] == [200] * 6
-    assert provider.get_stats()["refreshCount"] == 1
+    assert measurement_provider.get_stats()["refreshCount"] == 1
 
 
-def test_key_can_be_rotated(project, owner_api, provider, settings):
+def test_key_can_be_rotated(project, owner_api, measurement_provider, settings):
     new_key = Fernet.generate_key().decode()
     settings.MEASUREMENT_ENCRYPTION_KEYS = [new_key, *settings.MEASUREMENT_ENCRYPTION_KEYS]
     call_command("reencrypt_measurement_tokens")
 
     settings.MEASUREMENT_ENCRYPTION_KEYS = [new_key]
 
-    provider.send_command("POST", "expire-access-tokens")
+    measurement_provider.send_command("POST", "expire-access-tokens")
     assert open_picker(owner_api, project).status_code == 200
 
 

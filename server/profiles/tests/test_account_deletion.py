@@ -81,10 +81,12 @@ def test_messages_remain_without_a_sender(project, owner_api, member_api):
     assert (result["senderId"], result["senderName"]) == (None, None)
 
 
-def test_other_phones_are_told_to_drop_the_member(project, owner, owner_api, member_api, events):
+def test_other_phones_are_told_to_drop_the_member(
+    project, owner, owner_api, member_api, event_recorder
+):
     member_api.delete("/me")
 
-    assert "project.updated" in events.list_types(owner)
+    assert "project.updated" in event_recorder.list_types(owner)
     assert list(get_members_by_name(owner_api, project)) == ["Alex Rivera"]
 
 
@@ -99,13 +101,13 @@ def test_change_order_decision_keeps_the_recorded_name(project, owner_api, clien
 
 
 def test_no_personal_data_remains(
-    project, owner_api, non_member, non_member_api, provider, media_root
+    project, owner_api, non_member, non_member_api, measurement_provider, media_root
 ):
     invite = get_json(create_invite(owner_api, project, email=non_member.email))
     non_member_api.post("/invites/accept", {"code": invite["code"]})
     non_member_api.put("/me/device-token", {"token": "push-token", "platform": "ios"})
     set_avatar(non_member_api)
-    provider.connect_user(non_member_api)
+    measurement_provider.connect_user(non_member_api)
 
     non_member_api.delete("/me")
 
@@ -116,12 +118,12 @@ def test_no_personal_data_remains(
     assert list_stored_files(media_root) == []
 
 
-def test_measurement_tokens_are_revoked(owner_api, provider):
-    provider.connect_user(owner_api)
+def test_measurement_tokens_are_revoked(owner_api, measurement_provider):
+    measurement_provider.connect_user(owner_api)
 
     owner_api.delete("/me")
 
-    assert provider.get_stats()["revocationCount"] > 0
+    assert measurement_provider.get_stats()["revocationCount"] > 0
 
 
 def test_access_token_stops_working(owner_api):

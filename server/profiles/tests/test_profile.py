@@ -8,11 +8,13 @@ def test_other_members_see_a_changed_name_and_company(project, owner_api, client
     assert get_members_by_name(client_api, project)["Alex R."]["companyName"] == "Rivera Flooring"
 
 
-def test_name_change_is_published_to_fellow_members(owner_api, client_user, non_member, events):
+def test_name_change_is_published_to_fellow_members(
+    owner_api, client_user, non_member, event_recorder
+):
     owner_api.patch("/me", {"displayName": "Alex R."})
 
-    assert events.list_types(client_user) == ["project.updated"]
-    assert events.list_types(non_member) == []
+    assert event_recorder.list_types(client_user) == ["project.updated"]
+    assert event_recorder.list_types(non_member) == []
 
 
 def test_toggle_changes_no_other_field(owner_api):

@@ -20,10 +20,12 @@ def archive_project(api, project):
     get_json(api.post(f"/projects/{project.id}/archive"))
 
 
-def test_archiving_is_published_to_members(project, owner_api, client_user, client_api, events):
+def test_archiving_is_published_to_members(
+    project, owner_api, client_user, client_api, event_recorder
+):
     archive_project(owner_api, project)
 
-    assert events.list_types(client_user) == ["message.created", "project.updated"]
+    assert event_recorder.list_types(client_user) == ["message.created", "project.updated"]
     assert get_project(client_api, project)["status"] == "archived"
 
 

@@ -59,19 +59,23 @@ def test_notice_has_the_number_the_amount_and_the_name_of_that_time(
     }
 
 
-def test_decision_updates_the_card_live(owner, client_api, change_order, events):
+def test_decision_updates_the_card_live(owner, client_api, change_order, event_recorder):
     approved = get_json(send_decision(client_api, change_order, "approve"))
 
-    assert events.list_types(owner) == ["changeOrder.updated", "message.created", "project.updated"]
-    assert events.list_events(owner)[0]["message"]["changeOrder"] == approved
+    assert event_recorder.list_types(owner) == [
+        "changeOrder.updated",
+        "message.created",
+        "project.updated",
+    ]
+    assert event_recorder.list_events(owner)[0]["message"]["changeOrder"] == approved
 
 
-def test_own_repeat_changes_nothing(client_api, change_order, events):
+def test_own_repeat_changes_nothing(client_api, change_order, event_recorder):
     first = get_json(send_decision(client_api, change_order, "reject", reason="Too much"))
-    events.clear()
+    event_recorder.clear()
 
     assert get_json(send_decision(client_api, change_order, "reject", reason="Other")) == first
-    assert events.messages == []
+    assert event_recorder.messages == []
 
 
 def test_decision_cannot_be_reversed(client_api, change_order):

@@ -112,9 +112,9 @@ def test_list_has_exact_totals_by_state(project, owner_api, client_api):
         if action:
             client_api.post(f"/change-orders/{change_order['id']}/{action}")
 
-    listing = list_change_orders(client_api, project)
+    result = list_change_orders(client_api, project)
 
-    assert (listing["approvedTotal"], listing["pendingTotal"], listing["currency"]) == (
+    assert (result["approvedTotal"], result["pendingTotal"], result["currency"]) == (
         "0.30",
         "-65.00",
         "USD",

@@ -18,8 +18,8 @@ from tests.support.requests import (
 
 
 @pytest.fixture
-def item_of_each_type(project, owner_api, provider, stopped_worker):
-    provider.connect_user(owner_api)
+def item_of_each_type(project, owner_api, measurement_provider, stopped_worker):
+    measurement_provider.connect_user(owner_api)
     send_message(owner_api, project, "Kitchen is next")
     upload_photo(owner_api, project, body="Crack in the subfloor")
     upload_file(owner_api, project, fileName="Küche_quote.xlsx")
@@ -60,10 +60,13 @@ def test_cursor_returns_each_item_once(project, owner_api):
 
 
 def test_change_order_attachment_is_listed(project, owner_api):
-    card = get_json(post_change_order(owner_api, project, attachment=b"Quote"))
+    change_order_message = get_json(post_change_order(owner_api, project, attachment=b"Quote"))
 
     [item] = list_documents(owner_api, project)
-    assert (item["messageId"], item["document"]) == (card["id"], card["changeOrder"]["document"])
+    assert (item["messageId"], item["document"]) == (
+        change_order_message["id"],
+        change_order_message["changeOrder"]["document"],
+    )
 
 
 def test_document_posted_again_is_listed_once(project, owner_api, client_api):

@@ -63,10 +63,14 @@ def test_joining_posts_a_notice(project, share_invite, non_member, non_member_ap
     )
 
 
-def test_joining_is_published_to_the_owner(owner, email_invite, non_member_api, events):
+def test_joining_is_published_to_the_owner(owner, email_invite, non_member_api, event_recorder):
     accept_code(non_member_api, email_invite["code"])
 
-    assert events.list_types(owner) == ["invite.changed", "message.created", "project.updated"]
+    assert event_recorder.list_types(owner) == [
+        "invite.changed",
+        "message.created",
+        "project.updated",
+    ]
 
 
 def test_share_code_works_for_many_people(share_invite):

@@ -81,12 +81,12 @@ def test_invite_leaves_the_list_after_7_days(project, owner, owner_api):
         assert list_invites(ApiClient.sign_in_as(owner), project) == []
 
 
-def test_changes_are_published_to_the_owner_only(project, owner, owner_api, member, events):
+def test_changes_are_published_to_the_owner_only(project, owner, owner_api, member, event_recorder):
     invite = get_json(create_invite(owner_api, project))
     owner_api.delete(f"/invites/{invite['id']}")
 
-    assert events.list_types(owner) == ["invite.changed", "invite.changed"]
-    assert events.list_types(member) == []
+    assert event_recorder.list_types(owner) == ["invite.changed", "invite.changed"]
+    assert event_recorder.list_types(member) == []
 
 
 def test_email_has_the_code_and_link_as_text_and_html(project, owner_api, mailoutbox):

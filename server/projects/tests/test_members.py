@@ -42,7 +42,7 @@ def test_client_sees_only_their_own_email_address(project, member, client_api):
 
 
 def test_no_response_event_or_email_gives_a_client_another_address(
-    project, owner_api, non_member_api, client_user, client_api, events, mailoutbox
+    project, owner_api, non_member_api, client_user, client_api, event_recorder, mailoutbox
 ):
     invite = get_json(create_invite(owner_api, project, email="priya@example.com"))
     non_member_api.post("/invites/accept", {"code": invite["code"]})
@@ -51,7 +51,7 @@ def test_no_response_event_or_email_gives_a_client_another_address(
 
     resources = ["", "/members", "/invites", "/messages", "/documents", "/change-orders"]
     texts = [client_api.get(f"/projects/{project.id}{resource}").text for resource in resources]
-    texts.append(json.dumps(events.list_events(client_user)))
+    texts.append(json.dumps(event_recorder.list_events(client_user)))
     texts += [
         f"{email.recipients()} {email.body}"
         for email in mailoutbox
@@ -121,12 +121,12 @@ def test_removal_ends_access(project, owner_api, member, member_api):
 
 
 def test_removed_member_receives_only_the_event_that_ends_access(
-    project, owner_api, member, events
+    project, owner_api, member, event_recorder
 ):
     remove_member(owner_api, project, member)
     send_message(owner_api, project)
 
-    assert events.list_types(member) == ["project.updated"]
+    assert event_recorder.list_types(member) == ["project.updated"]
 
 
 def test_removal_revokes_share_codes_but_not_email_invites(project, owner_api, member, member_api):

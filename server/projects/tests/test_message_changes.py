@@ -48,40 +48,43 @@ def test_app_that_is_ahead_of_a_restored_server_must_reload(project, owner_api):
 
 
 def test_changes_include_deletion_and_withdrawal_of_cached_messages(project, owner_api, client_api):
-    text = get_json(send_message(owner_api, project))
-    card = get_json(post_change_order(owner_api, project))
-    owner_api.delete(f"/messages/{text['id']}")
-    owner_api.post(f"/change-orders/{card['changeOrder']['id']}/withdraw")
+    text_message = get_json(send_message(owner_api, project))
+    order_message = get_json(post_change_order(owner_api, project))
+    owner_api.delete(f"/messages/{text_message['id']}")
+    owner_api.post(f"/change-orders/{order_message['changeOrder']['id']}/withdraw")
 
-    changed_text, changed_card, _notice = get_changes(client_api, project, card["revision"])[
-        "messages"
-    ]
+    changed_text_message, changed_order_message, _notice = get_changes(
+        client_api, project, order_message["revision"]
+    )["messages"]
 
-    assert (changed_text["sequence"], changed_text["deleted"]) == (text["sequence"], True)
-    assert (changed_card["sequence"], changed_card["changeOrder"]["state"]) == (
-        card["sequence"],
+    assert (changed_text_message["sequence"], changed_text_message["deleted"]) == (
+        text_message["sequence"],
+        True,
+    )
+    assert (changed_order_message["sequence"], changed_order_message["changeOrder"]["state"]) == (
+        order_message["sequence"],
         "withdrawn",
     )
 
 
 def test_replaying_all_events_equals_a_fresh_page(
-    project, owner_api, client_user, client_api, provider, events
+    project, owner_api, client_user, client_api, measurement_provider, event_recorder
 ):
-    provider.connect_user(owner_api)
+    measurement_provider.connect_user(owner_api)
     upload_plan(owner_api, project)
     plan = get_json(upload_plan(owner_api, project))
-    card = get_json(post_change_order(owner_api, project, attachment=build_image()))
+    order_message = get_json(post_change_order(owner_api, project, attachment=build_image()))
     link = get_json(share_measurement(owner_api, project))
-    for message in (plan, card, link):
+    for message in (plan, order_message, link):
         send_message(client_api, project, replyToId=message["id"])
-    client_api.post(f"/change-orders/{card['changeOrder']['id']}/approve")
+    client_api.post(f"/change-orders/{order_message['changeOrder']['id']}/approve")
     owner_api.delete(f"/messages/{plan['id']}")
-    provider.send_command("PATCH", "projects/m1", name="Smith Kitchen and Hall")
+    measurement_provider.send_command("PATCH", "projects/m1", name="Smith Kitchen and Hall")
     run_task(tasks.enqueue_measurement_link_checks)
     share_measurement(owner_api, project)
 
     published = [
-        event["message"] for event in events.list_events(client_user) if "message" in event
+        event["message"] for event in event_recorder.list_events(client_user) if "message" in event
     ]
     published.sort(key=lambda message: message["revision"])
 

@@ -36,15 +36,15 @@ def test_text_is_erased_from_the_preview(project, owner_api, message):
 
 
 def test_text_is_erased_from_quotes_live(
-    project, owner_api, client_user, client_api, message, events
+    project, owner_api, client_user, client_api, message, event_recorder
 ):
     send_message(client_api, project, "Thanks", replyToId=message["id"])
-    events.clear()
+    event_recorder.clear()
 
     delete_message(owner_api, message)
 
-    assert events.list_types(client_user) == ["message.deleted", "message.updated"]
-    quote = events.list_events(client_user)[1]["message"]["replyTo"]
+    assert event_recorder.list_types(client_user) == ["message.deleted", "message.updated"]
+    quote = event_recorder.list_events(client_user)[1]["message"]["replyTo"]
     assert (quote["body"], quote["deleted"]) == ("", True)
 
 
@@ -73,9 +73,12 @@ def test_late_repeat_of_the_send_does_not_restore_the_message(project, owner_api
 
 
 def test_change_order_cannot_be_deleted(project, owner_api):
-    card = get_json(post_change_order(owner_api, project))
+    change_order_message = get_json(post_change_order(owner_api, project))
 
-    assert get_error(delete_message(owner_api, card)) == (409, "message_not_deletable")
+    assert get_error(delete_message(owner_api, change_order_message)) == (
+        409,
+        "message_not_deletable",
+    )
 
 
 def test_system_notice_cannot_be_deleted(project, owner_api, member):

@@ -45,10 +45,12 @@ def test_other_name_starts_another_plan(project, owner_api, names):
     assert [message["document"]["version"] for message in messages] == [1, 1]
 
 
-def test_new_version_outdates_the_old_card_live(project, owner_api, client_user, version_1, events):
+def test_new_version_outdates_the_old_card_live(
+    project, owner_api, client_user, version_1, event_recorder
+):
     version_2 = get_json(upload_plan(owner_api, project))["document"]
 
-    [event] = events.list_events(client_user, "message.updated")
+    [event] = event_recorder.list_events(client_user, "message.updated")
     assert event["message"]["document"] == {
         **version_1,
         "latestVersion": 2,

@@ -30,10 +30,10 @@ def download_image(api, document, resource):
     return Image.open(BytesIO(read_download(download_document(api, document, resource))))
 
 
-def test_finished_preview_is_published(project, owner_api, client_user, events):
+def test_finished_preview_is_published(project, owner_api, client_user, event_recorder):
     upload_plan(owner_api, project, build_pdf(page_count=3))
 
-    [event] = events.list_events(client_user, "message.updated")
+    [event] = event_recorder.list_events(client_user, "message.updated")
     document = event["message"]["document"]
     assert (document["previewState"], document["pageCount"], document["totalPageCount"]) == (
         "ready",

@@ -56,14 +56,14 @@ def test_invites_end_before_the_purge(project, owner_api, non_member_api):
     )
 
 
-def test_deletion_is_published_to_members(project, owner_api, client_user, events):
+def test_deletion_is_published_to_members(project, owner_api, client_user, event_recorder):
     delete_project(owner_api, project)
 
-    assert events.list_types(client_user) == ["project.updated"]
+    assert event_recorder.list_types(client_user) == ["project.updated"]
 
 
-def test_purge_deletes_all_rows_and_files(project, owner_api, provider, media_root):
-    provider.connect_user(owner_api)
+def test_purge_deletes_all_rows_and_files(project, owner_api, measurement_provider, media_root):
+    measurement_provider.connect_user(owner_api)
     plan_message = get_json(upload_plan(owner_api, project))
     get_json(send_message(owner_api, project, replyToId=plan_message["id"]))
     get_json(post_change_order(owner_api, project, attachment=b"Quote"))

@@ -90,9 +90,9 @@ def test_edit_changes_only_the_given_fields(project, owner_api):
     assert after == {**before, "name": "Smith Kitchen"}
 
 
-def test_edit_is_published_to_members(project, owner_api, client_user, events):
+def test_edit_is_published_to_members(project, owner_api, client_user, event_recorder):
     owner_api.patch(f"/projects/{project.id}", {"name": "Smith Kitchen"})
 
-    assert events.list_events(client_user) == [
+    assert event_recorder.list_events(client_user) == [
         {"type": "project.updated", "projectId": str(project.id)}
     ]

@@ -64,10 +64,10 @@ def test_member_list_takes_3_queries(project, owner_api, member_count):
     ],
 )
 def test_mixed_list_takes_as_many_queries_for_1_and_13_of_each_type(
-    project, owner_api, provider, path_template
+    project, owner_api, measurement_provider, path_template
 ):
     path = path_template.format(project.id)
-    provider.connect_user(owner_api)
+    measurement_provider.connect_user(owner_api)
     post_each_type(owner_api, project, 0)
     expected_count = count_queries(owner_api, path)
 

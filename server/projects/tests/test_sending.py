@@ -10,24 +10,26 @@ from tests.support.threads import run_concurrently
 
 
 def test_response_event_and_page_hold_the_same_message(
-    project, owner_api, client_user, client_api, events
+    project, owner_api, client_user, client_api, event_recorder
 ):
     message = get_json(send_message(owner_api, project, "Tile arrives Tuesday"))
 
     assert (message["type"], message["body"]) == ("text", "Tile arrives Tuesday")
     assert list_messages(client_api, project) == [message]
-    assert events.list_events(client_user) == [
+    assert event_recorder.list_events(client_user) == [
         {"type": "message.created", "projectId": str(project.id), "message": message}
     ]
 
 
-def test_repeat_returns_the_original_without_a_second_event(project, owner, owner_api, events):
+def test_repeat_returns_the_original_without_a_second_event(
+    project, owner, owner_api, event_recorder
+):
     first = send_message(owner_api, project, clientTempId="temp-1")
     repeat = send_message(owner_api, project, clientTempId="temp-1")
 
     assert (first.status_code, repeat.status_code) == (201, 200)
     assert list_messages(owner_api, project) == [repeat.json()]
-    assert events.list_types(owner) == ["message.created"]
+    assert event_recorder.list_types(owner) == ["message.created"]
 
 
 def test_client_temp_id_is_scoped_to_the_sender(project, owner_api, member_api):
@@ -98,7 +100,7 @@ def test_post_limit_refuses_new_posts_but_not_repeats(project, owner_api, settin
 
 
 @pytest.mark.django_db(transaction=True)
-def test_20_concurrent_senders_get_consecutive_sequences(project, owner, owner_api, events):
+def test_20_concurrent_senders_get_consecutive_sequences(project, owner, owner_api, event_recorder):
     apis = [
         ApiClient.sign_in_as(membership.user)
         for membership in MembershipFactory.create_batch(20, project=project)
@@ -107,7 +109,7 @@ def test_20_concurrent_senders_get_consecutive_sequences(project, owner, owner_a
     run_concurrently(partial(send_message, api, project) for api in apis)
 
     messages = list_messages(owner_api, project)
-    published = [event["message"] for event in events.list_events(owner)]
+    published = [event["message"] for event in event_recorder.list_events(owner)]
     assert [message["sequence"] for message in messages] == list(range(1, 21))
     assert sorted(published, key=lambda message: message["sequence"]) == messages
 

@@ -171,18 +171,18 @@ async def test_typing_reaches_the_other_members(project, owner, owner_api, clien
 
 
 async def test_typing_of_a_non_member_is_ignored(
-    project, owner, non_member_api, open_socket, events
+    project, owner, non_member_api, open_socket, event_recorder
 ):
     socket = await open_socket(non_member_api.access_token)
 
     await socket.send_frame(build_typing_frame(project))
 
     assert await socket.send_ping() == PONG
-    assert events.list_types(owner) == []
+    assert event_recorder.list_types(owner) == []
 
 
 async def test_typing_beyond_the_limit_is_dropped(
-    project, owner_api, member, open_socket, events, settings
+    project, owner_api, member, open_socket, event_recorder, settings
 ):
     set_rate_limit(settings, "typing_frames_per_socket", 2)
     socket = await open_socket(owner_api.access_token)
@@ -191,4 +191,4 @@ async def test_typing_beyond_the_limit_is_dropped(
         await socket.send_frame(build_typing_frame(project))
 
     assert await socket.send_ping() == PONG
-    assert events.list_types(member) == ["typing", "typing"]
+    assert event_recorder.list_types(member) == ["typing", "typing"]

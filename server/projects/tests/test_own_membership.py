@@ -5,7 +5,7 @@ from tests.support.requests import get_members_by_name, get_project, send_messag
 
 
 @pytest.fixture(autouse=True)
-def messages(project, owner):
+def unread_messages(project, owner):
     create_text_messages(project, owner, 3)
 
 
@@ -42,7 +42,7 @@ def test_other_members_see_the_marker(project, owner_api, client_api):
 
 
 def test_marker_is_published_once_to_members_and_own_devices(
-    project, owner, client_user, client_api, events
+    project, owner, client_user, client_api, event_recorder
 ):
     update_membership(client_api, project, lastReadSequence=2)
     update_membership(client_api, project, lastReadSequence=2)
@@ -53,13 +53,20 @@ def test_marker_is_published_once_to_members_and_own_devices(
         "userId": str(client_user.id),
         "lastReadSequence": 2,
     }
-    assert events.list_events(owner) == events.list_events(client_user) == [expected]
+    assert (
+        event_recorder.list_events(owner) == event_recorder.list_events(client_user) == [expected]
+    )
 
 
-def test_mute_concerns_only_the_caller(project, owner, owner_api, client_user, client_api, events):
+def test_mute_concerns_only_the_caller(
+    project, owner, owner_api, client_user, client_api, event_recorder
+):
     assert update_membership(client_api, project, muted=True)["muted"] is True
     assert get_project(owner_api, project)["muted"] is False
-    assert (events.list_types(client_user), events.list_types(owner)) == (["project.updated"], [])
+    assert (event_recorder.list_types(client_user), event_recorder.list_types(owner)) == (
+        ["project.updated"],
+        [],
+    )
 
 
 def test_moving_the_marker_keeps_the_mute(project, client_api):
