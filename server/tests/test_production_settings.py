@@ -36,10 +36,8 @@ def run_deploy_check(variables):
 def test_deploy_check_is_clean():
     result = run_deploy_check(REQUIRED_VARIABLES)
 
-    assert (result.stdout, result.stderr) == (
-        "System check identified no issues (0 silenced).\n",
-        "",
-    )
+    assert result.stdout == "System check identified no issues (0 silenced).\n"
+    assert result.stderr == ""
 
 
 @pytest.mark.parametrize("name", REQUIRED_VARIABLES)

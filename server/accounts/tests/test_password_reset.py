@@ -47,7 +47,7 @@ def test_reset_signs_out_every_device(owner, reset_link):
     assert [api.get("/me").status_code for api in device_apis] == [401, 401]
 
 
-def test_reset_lifts_the_sign_in_throttle(owner, reset_link):
+def test_reset_clears_the_sign_in_throttle(owner, reset_link):
     for _ in range(10):
         sign_in(owner.email, "forgotten password")
 

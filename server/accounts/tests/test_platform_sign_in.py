@@ -114,10 +114,9 @@ def test_email_verified_may_be_a_string():
     ids=lambda overrides: "-".join(overrides),
 )
 def test_invalid_id_token_is_rejected(overrides):
-    assert get_error(sign_in_with_platform(build_id_token(**overrides))) == (
-        401,
-        "invalid_id_token",
-    )
+    response = sign_in_with_platform(build_id_token(**overrides))
+
+    assert get_error(response) == (401, "invalid_id_token")
 
 
 def test_provider_without_a_client_id_is_rejected(provider_settings):

@@ -52,10 +52,9 @@ def test_refresh_ignores_an_expired_authorization_header(auth_result):
 
 def test_session_ends_after_60_idle_days(auth_result):
     with advance_clock(days=60, minutes=1):
-        assert get_error(refresh_access_token(auth_result.refresh_token)) == (
-            401,
-            "token_not_valid",
-        )
+        response = refresh_access_token(auth_result.refresh_token)
+
+        assert get_error(response) == (401, "token_not_valid")
 
 
 def test_session_in_use_ends_after_one_year(auth_result):

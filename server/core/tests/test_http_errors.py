@@ -7,10 +7,9 @@ from tests.support.requests import upload_file
 
 @pytest.mark.parametrize("body", [b"{", b"\xff", b"[" * 100_000], ids=["cut", "binary", "nested"])
 def test_malformed_json_gets_400(owner_api, body):
-    assert get_error(owner_api.post("/projects", body, content_type="application/json")) == (
-        400,
-        "parse_error",
-    )
+    response = owner_api.post("/projects", body, content_type="application/json")
+
+    assert get_error(response) == (400, "parse_error")
 
 
 def test_error_may_quote_a_lone_surrogate(owner_api):

@@ -15,25 +15,32 @@ def complete_authorization(api, redirect_parameters):
     return api.put("/measurement/connection", redirect_parameters)
 
 
-def test_server_without_a_provider_reports_it(owner_api):
+def get_authorization_query(authorization):
+    return dict(parse_qsl(urlsplit(authorization["authorizationUrl"]).query))
+
+
+def test_status_reports_a_server_without_a_provider(owner_api):
     assert get_json(owner_api.get("/measurement/connection"))["isConfigured"] is False
-    assert get_error(owner_api.post("/measurement/authorization")) == (
-        424,
-        "measurement_not_configured",
-    )
 
 
-def test_authorization_url_uses_pkce_and_the_public_redirect_uri(owner_api, measurement_provider):
+def test_authorization_needs_a_configured_provider(owner_api):
+    response = owner_api.post("/measurement/authorization")
+
+    assert get_error(response) == (424, "measurement_not_configured")
+
+
+def test_authorization_url_has_a_pkce_challenge_and_no_secret(owner_api, measurement_provider):
+    query = get_authorization_query(get_json(owner_api.post("/measurement/authorization")))
+
+    assert query["code_challenge_method"] == "S256"
+    assert query.keys().isdisjoint({"code_verifier", "client_secret"})
+
+
+def test_authorization_redirects_to_the_public_url(owner_api, measurement_provider):
     authorization = get_json(owner_api.post("/measurement/authorization"))
 
-    query = dict(parse_qsl(urlsplit(authorization["authorizationUrl"]).query))
-    assert query["code_challenge_method"] == "S256"
-    assert (
-        query["redirect_uri"]
-        == authorization["redirectUri"]
-        == "https://chalkline.test/measurement/callback"
-    )
-    assert not {"code_verifier", "client_secret"} & query.keys()
+    assert authorization["redirectUri"] == "https://chalkline.test/measurement/callback"
+    assert get_authorization_query(authorization)["redirect_uri"] == authorization["redirectUri"]
 
 
 def test_connecting_returns_the_status_and_no_token(owner_api, measurement_provider):
@@ -55,28 +62,26 @@ def test_state_expires(owner_api, measurement_provider):
     redirect_parameters = measurement_provider.authorize_user(owner_api)
 
     with advance_clock(minutes=16):
-        assert (
-            get_field_errors(complete_authorization(owner_api, redirect_parameters))
-            == STATE_INVALID
-        )
+        response = complete_authorization(owner_api, redirect_parameters)
+
+        assert get_field_errors(response) == STATE_INVALID
 
 
 def test_state_works_only_for_its_user(owner_api, member_api, measurement_provider):
     redirect_parameters = measurement_provider.authorize_user(owner_api)
 
-    assert (
-        get_field_errors(complete_authorization(member_api, redirect_parameters)) == STATE_INVALID
-    )
+    response = complete_authorization(member_api, redirect_parameters)
+
+    assert get_field_errors(response) == STATE_INVALID
     assert complete_authorization(owner_api, redirect_parameters).status_code == 200
 
 
 def test_wrong_code_is_rejected(owner_api, measurement_provider):
     redirect_parameters = {**measurement_provider.authorize_user(owner_api), "code": "wrong"}
 
-    assert get_error(complete_authorization(owner_api, redirect_parameters)) == (
-        424,
-        "measurement_token_rejected",
-    )
+    response = complete_authorization(owner_api, redirect_parameters)
+
+    assert get_error(response) == (424, "measurement_token_rejected")
 
 
 @pytest.mark.parametrize("mode", ["unreachable", "slow", "malformed"])
@@ -87,10 +92,9 @@ def test_failing_token_endpoint_stores_no_connection(
     measurement_provider.set_mode(mode)
     settings.MEASUREMENT_TIMEOUT_SECONDS = 0.3
 
-    assert get_error(complete_authorization(owner_api, redirect_parameters)) == (
-        424,
-        "measurement_unreachable",
-    )
+    response = complete_authorization(owner_api, redirect_parameters)
+
+    assert get_error(response) == (424, "measurement_unreachable")
     assert not ExternalConnection.objects.exists()
 
 

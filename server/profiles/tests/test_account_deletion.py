@@ -25,7 +25,9 @@ def test_preview_names_the_new_owner_of_each_owned_project(project, owner, owner
     solo_project = ProjectFactory.create(name="Workshop", owner__user=owner)
     MembershipFactory.create(project=ProjectFactory.create(), user=owner)
 
-    assert get_json(owner_api.get("/me/deletion-preview"))["ownedProjects"] == [
+    response = owner_api.get("/me/deletion-preview")
+
+    assert get_json(response)["ownedProjects"] == [
         {"id": str(project.id), "name": "Smith Kitchen Floor", "newOwnerName": "Marco Ruiz"},
         {"id": str(solo_project.id), "name": "Workshop", "newOwnerName": None},
     ]
@@ -57,10 +59,8 @@ def test_ownership_change_posts_a_notice(project, owner_api, member, member_api)
 
     left, owner_changed = (message["systemEvent"] for message in list_messages(member_api, project))
     assert left["kind"] == "memberLeft"
-    assert (owner_changed["kind"], owner_changed["subjectUserId"]) == (
-        "ownerChanged",
-        str(member.id),
-    )
+    assert owner_changed["kind"] == "ownerChanged"
+    assert owner_changed["subjectUserId"] == str(member.id)
 
 
 def test_project_is_deleted_when_nobody_is_left(project, owner_api, media_root):
@@ -81,9 +81,7 @@ def test_messages_remain_without_a_sender(project, owner_api, member_api):
     assert (result["senderId"], result["senderName"]) == (None, None)
 
 
-def test_other_phones_are_told_to_drop_the_member(
-    project, owner, owner_api, member_api, event_recorder
-):
+def test_removal_of_the_member_is_published(project, owner, owner_api, member_api, event_recorder):
     member_api.delete("/me")
 
     assert "project.updated" in event_recorder.list_types(owner)

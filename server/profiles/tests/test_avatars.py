@@ -31,9 +31,10 @@ def test_avatar_is_converted_to_opaque_rgb(owner, owner_api, mode, color, expect
 
 
 def test_new_avatar_has_a_new_url(owner_api):
-    assert (
-        get_json(set_avatar(owner_api))["avatarUrl"] != get_json(set_avatar(owner_api))["avatarUrl"]
-    )
+    first = get_json(set_avatar(owner_api))
+    second = get_json(set_avatar(owner_api))
+
+    assert second["avatarUrl"] != first["avatarUrl"]
 
 
 def test_new_avatar_replaces_the_stored_file(owner_api, media_root):

@@ -8,7 +8,7 @@ def test_other_members_see_a_changed_name_and_company(project, owner_api, client
     assert get_members_by_name(client_api, project)["Alex R."]["companyName"] == "Rivera Flooring"
 
 
-def test_name_change_is_published_to_fellow_members(
+def test_name_change_is_published_to_members_of_shared_projects(
     owner_api, client_user, non_member, event_recorder
 ):
     owner_api.patch("/me", {"displayName": "Alex R."})
@@ -26,13 +26,12 @@ def test_toggle_changes_no_other_field(owner_api):
 
 
 def test_email_cannot_be_changed(owner_api):
-    assert (
-        get_json(owner_api.patch("/me", {"email": "new@example.com"}))["email"]
-        == "alex@example.com"
-    )
+    response = owner_api.patch("/me", {"email": "new@example.com"})
+
+    assert get_json(response)["email"] == "alex@example.com"
 
 
 def test_name_must_not_be_blank(owner_api):
-    assert get_field_errors(owner_api.patch("/me", {"displayName": " "})) == {
-        "displayName": "blank"
-    }
+    response = owner_api.patch("/me", {"displayName": " "})
+
+    assert get_field_errors(response) == {"displayName": "blank"}

@@ -73,9 +73,9 @@ def test_archived_project_refuses_message_deletion(project, owner_api):
 def test_archived_project_refuses_edits(project, owner_api):
     archive_project(owner_api, project)
 
-    assert (
-        get_error(owner_api.patch(f"/projects/{project.id}", {"name": "New"})) == PROJECT_ARCHIVED
-    )
+    response = owner_api.patch(f"/projects/{project.id}", {"name": "New"})
+
+    assert get_error(response) == PROJECT_ARCHIVED
 
 
 def test_repeat_of_a_message_from_before_archiving_returns_the_original(project, owner_api):

@@ -78,7 +78,7 @@ def test_mute_stops_the_email(project, owner_api, client_api, mailoutbox):
     assert list_recipients(mailoutbox) == ["sam"]
 
 
-def test_removed_poster_is_not_told(
+def test_removed_poster_gets_no_email(
     project, owner_api, member, client_api, change_order_path, mailoutbox
 ):
     owner_api.delete(f"/projects/{project.id}/members/{member.id}")

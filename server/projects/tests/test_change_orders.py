@@ -69,9 +69,9 @@ def test_amount_is_normalized(project, owner_api, amount, expected):
     ],
 )
 def test_invalid_amount_is_refused_with_the_cause(project, owner_api, amount, expected_code):
-    assert get_field_errors(post_change_order(owner_api, project, amount=amount)) == {
-        "amount": expected_code
-    }
+    response = post_change_order(owner_api, project, amount=amount)
+
+    assert get_field_errors(response) == {"amount": expected_code}
 
 
 def test_title_is_required(project, owner_api):
@@ -82,9 +82,10 @@ def test_first_change_order_fixes_the_currency(project, owner_api):
     post_change_order(owner_api, project, currency="cad")
 
     assert get_project(owner_api, project)["currency"] == "CAD"
-    assert get_field_errors(post_change_order(owner_api, project, currency="USD")) == {
-        "currency": "currency_mismatch"
-    }
+
+    response = post_change_order(owner_api, project, currency="USD")
+
+    assert get_field_errors(response) == {"currency": "currency_mismatch"}
 
 
 @pytest.mark.usefixtures("stopped_worker")
@@ -114,11 +115,9 @@ def test_list_has_exact_totals_by_state(project, owner_api, client_api):
 
     result = list_change_orders(client_api, project)
 
-    assert (result["approvedTotal"], result["pendingTotal"], result["currency"]) == (
-        "0.30",
-        "-65.00",
-        "USD",
-    )
+    assert result["approvedTotal"] == "0.30"
+    assert result["pendingTotal"] == "-65.00"
+    assert result["currency"] == "USD"
 
 
 def test_total_may_exceed_the_largest_amount(project, owner_api):
@@ -158,10 +157,5 @@ def test_concurrent_posts_and_repeats_leave_no_gap(project, owner_api):
         for temp_id in "abcde" * 2
     )
 
-    assert [order["number"] for order in list_change_orders(owner_api, project)["results"]] == [
-        5,
-        4,
-        3,
-        2,
-        1,
-    ]
+    change_orders = list_change_orders(owner_api, project)["results"]
+    assert [change_order["number"] for change_order in change_orders] == [5, 4, 3, 2, 1]

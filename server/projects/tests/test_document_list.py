@@ -63,10 +63,8 @@ def test_change_order_attachment_is_listed(project, owner_api):
     change_order_message = get_json(post_change_order(owner_api, project, attachment=b"Quote"))
 
     [item] = list_documents(owner_api, project)
-    assert (item["messageId"], item["document"]) == (
-        change_order_message["id"],
-        change_order_message["changeOrder"]["document"],
-    )
+    assert item["messageId"] == change_order_message["id"]
+    assert item["document"] == change_order_message["changeOrder"]["document"]
 
 
 def test_document_posted_again_is_listed_once(project, owner_api, client_api):
@@ -79,9 +77,8 @@ def test_document_posted_again_is_listed_once(project, owner_api, client_api):
 
 
 def test_document_of_another_project_cannot_be_posted(project, owner, owner_api):
-    document = get_json(upload_file(owner_api, ProjectFactory.create(owner__user=owner)))[
-        "document"
-    ]
+    other_project = ProjectFactory.create(owner__user=owner)
+    document = get_json(upload_file(owner_api, other_project))["document"]
 
     response = send_message(owner_api, project, "", documentId=document["id"])
 
@@ -111,9 +108,8 @@ def test_document_survives_while_another_message_shows_it(project, owner_api, me
 
 
 def test_document_survives_while_a_change_order_refers_to_it(project, owner_api):
-    document = get_json(post_change_order(owner_api, project, attachment=b"Quote"))["changeOrder"][
-        "document"
-    ]
+    original = get_json(post_change_order(owner_api, project, attachment=b"Quote"))
+    document = original["changeOrder"]["document"]
     repost = get_json(send_message(owner_api, project, "", documentId=document["id"]))
 
     owner_api.delete(f"/messages/{repost['id']}")

@@ -7,9 +7,8 @@ from tests.support.requests import download_document, upload_file
 
 @pytest.fixture
 def document(project, owner_api):
-    return get_json(upload_file(owner_api, project, b"0123456789", fileName="Küche 50%.txt"))[
-        "document"
-    ]
+    response = upload_file(owner_api, project, b"0123456789", fileName="Küche 50%.txt")
+    return get_json(response)["document"]
 
 
 def test_download_carries_the_file_name_and_length(owner_api, document):

@@ -57,10 +57,8 @@ def test_joining_posts_a_notice(project, share_invite, non_member, non_member_ap
 
     [notice] = list_messages(non_member_api, project)
     assert notice["senderId"] == str(non_member.id)
-    assert (notice["systemEvent"]["kind"], notice["systemEvent"]["role"]) == (
-        "memberJoined",
-        "client",
-    )
+    assert notice["systemEvent"]["kind"] == "memberJoined"
+    assert notice["systemEvent"]["role"] == "client"
 
 
 def test_joining_is_published_to_the_owner(owner, email_invite, non_member_api, event_recorder):
@@ -79,7 +77,7 @@ def test_share_code_works_for_many_people(share_invite):
     assert statuses == [200, 200, 200]
 
 
-def test_share_code_settles_an_email_invite_to_the_same_person(
+def test_share_code_also_accepts_an_email_invite_to_the_same_user(
     project, owner_api, share_invite, email_invite, non_member_api
 ):
     accept_code(non_member_api, share_invite["code"])
@@ -106,21 +104,20 @@ def test_existing_member_changes_nothing(project, owner_api, client_api, email_i
     assert get_json(owner_api.get(f"/projects/{project.id}/invites")) == [email_invite]
 
 
-def test_expired_code_says_so(share_invite):
+def test_expired_code_gets_invite_expired(share_invite):
     with advance_clock(days=7):
-        assert get_error(accept_code(create_user_api(), share_invite["code"])) == (
-            409,
-            "invite_expired",
-        )
+        response = accept_code(create_user_api(), share_invite["code"])
+
+        assert get_error(response) == (409, "invite_expired")
 
 
-def test_revoked_code_says_so(owner_api, share_invite, non_member_api):
+def test_revoked_code_gets_invite_revoked(owner_api, share_invite, non_member_api):
     owner_api.delete(f"/invites/{share_invite['id']}")
 
     assert get_error(accept_code(non_member_api, share_invite["code"])) == (409, "invite_revoked")
 
 
-def test_unknown_code_says_so(non_member_api):
+def test_unknown_code_gets_invite_not_found(non_member_api):
     assert get_error(accept_code(non_member_api, WRONG_CODE)) == (404, "invite_not_found")
 
 
@@ -140,9 +137,9 @@ def test_preview_needs_no_account(share_invite, signed_out_api):
 
 
 def test_preview_does_not_accept_a_code(share_invite, signed_out_api):
-    assert (
-        signed_out_api.post("/invites/preview", {"token": share_invite["code"]}).status_code == 404
-    )
+    response = signed_out_api.post("/invites/preview", {"token": share_invite["code"]})
+
+    assert response.status_code == 404
 
 
 def test_account_is_throttled_after_10_wrong_codes(share_invite, non_member_api):

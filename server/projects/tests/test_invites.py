@@ -14,9 +14,9 @@ def list_invites(api, project):
 
 
 def test_role_is_required(project, owner_api):
-    assert get_field_errors(owner_api.post(f"/projects/{project.id}/invites", {})) == {
-        "role": "required"
-    }
+    response = owner_api.post(f"/projects/{project.id}/invites", {})
+
+    assert get_field_errors(response) == {"role": "required"}
 
 
 def test_codes_have_six_characters_without_look_alikes(project, owner_api):
@@ -59,9 +59,9 @@ def test_inviting_an_address_again_replaces_its_invite(project, owner_api):
 
 
 def test_address_of_a_member_is_refused(project, owner_api, member):
-    assert get_field_errors(create_invite(owner_api, project, email=member.email)) == {
-        "email": "already_member"
-    }
+    response = create_invite(owner_api, project, email=member.email)
+
+    assert get_field_errors(response) == {"email": "already_member"}
 
 
 def test_revoked_invite_leaves_the_list(project, owner_api):
@@ -93,10 +93,8 @@ def test_email_has_the_code_and_link_as_text_and_html(project, owner_api, mailou
     invite = get_json(create_invite(owner_api, project, email="sam@example.com"))
 
     [email] = mailoutbox
-    assert (email.to, email.subject) == (
-        ["sam@example.com"],
-        "Alex Rivera invited you to Smith Kitchen Floor",
-    )
+    assert email.to == ["sam@example.com"]
+    assert email.subject == "Alex Rivera invited you to Smith Kitchen Floor"
     for body in (email.body, email.alternatives[0].content):
         assert invite["code"] in body
         assert invite["url"] in body
@@ -117,7 +115,6 @@ def test_invite_emails_are_limited_per_account(project, owner_api, settings):
     set_rate_limit(settings, "invite_emails_per_account", 1)
     create_invite(owner_api, project, email="first@example.com")
 
-    assert get_error(create_invite(owner_api, project, email="second@example.com")) == (
-        429,
-        "throttled",
-    )
+    response = create_invite(owner_api, project, email="second@example.com")
+
+    assert get_error(response) == (429, "throttled")

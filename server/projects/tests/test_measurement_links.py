@@ -31,10 +31,8 @@ def test_link_takes_its_values_from_the_provider(project, owner_api, measurement
     response = share_measurement(owner_api, project, name="Forged", viewerUrl="https://forged.test")
 
     link = get_json(response)["measurementLink"]
-    assert (link["name"], link["viewerUrl"]) == (
-        "Smith Kitchen",
-        f"{measurement_provider.url}/v/m1",
-    )
+    assert link["name"] == "Smith Kitchen"
+    assert link["viewerUrl"] == f"{measurement_provider.url}/v/m1"
 
 
 def test_client_sees_the_card_without_a_connection(project, client_api, link_message):
@@ -68,10 +66,9 @@ def test_viewer_url_must_be_https(project, owner_api, measurement_provider, sett
     measurement_provider.connect_user(owner_api)
     modify_project(measurement_provider, viewerUrl=viewer_url)
 
-    assert get_error(share_measurement(owner_api, project)) == (
-        424,
-        "measurement_viewer_url_invalid",
-    )
+    response = share_measurement(owner_api, project)
+
+    assert get_error(response) == (424, "measurement_viewer_url_invalid")
 
 
 def test_documents_list_a_project_once(project, member_api, link_message):

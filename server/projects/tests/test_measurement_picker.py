@@ -16,7 +16,9 @@ from tests.support.threads import run_concurrently
 def test_picker_lists_the_projects_of_the_account(project, owner_api, measurement_provider):
     measurement_provider.connect_user(owner_api)
 
-    assert get_json(open_picker(owner_api, project)) == {
+    response = open_picker(owner_api, project)
+
+    assert get_json(response) == {
         "results": [
             {
                 "id": "m1",
@@ -70,12 +72,14 @@ def test_project_without_a_name_or_viewer_url_is_listed(project, owner_api, meas
     assert result["name"] == "Untitled project"
 
 
-def test_server_without_a_provider_says_so(project, owner_api):
+def test_server_without_a_provider_gets_not_configured(project, owner_api):
     assert get_error(open_picker(owner_api, project)) == (424, "measurement_not_configured")
 
 
 @pytest.mark.parametrize("send_request", [open_picker, share_measurement])
-def test_missing_connection_says_so(project, owner_api, measurement_provider, send_request):
+def test_missing_connection_gets_not_connected(
+    project, owner_api, measurement_provider, send_request
+):
     assert get_error(send_request(owner_api, project)) == (424, "measurement_not_connected")
 
 

@@ -71,17 +71,15 @@ def test_role_change_posts_one_notice(project, owner_api, member):
     change_role(owner_api, project, member, "client")
 
     [event] = [message["systemEvent"] for message in list_messages(owner_api, project)]
-    assert (event["kind"], event["subjectUserId"], event["role"]) == (
-        "roleChanged",
-        str(member.id),
-        "client",
-    )
+    assert event["kind"] == "roleChanged"
+    assert event["subjectUserId"] == str(member.id)
+    assert event["role"] == "client"
 
 
 def test_nobody_can_be_made_a_second_owner(project, owner_api, member):
-    assert get_field_errors(change_role(owner_api, project, member, "owner")) == {
-        "role": "invalid_choice"
-    }
+    response = change_role(owner_api, project, member, "owner")
+
+    assert get_field_errors(response) == {"role": "invalid_choice"}
 
 
 def test_owner_cannot_change_their_own_role(project, owner, owner_api):
@@ -96,10 +94,8 @@ def test_leaving_posts_a_notice(project, owner_api, client_user, client_api):
     remove_member(client_api, project, client_user)
 
     [notice] = list_messages(owner_api, project)
-    assert (notice["systemEvent"]["kind"], notice["senderId"]) == (
-        "memberLeft",
-        str(client_user.id),
-    )
+    assert notice["systemEvent"]["kind"] == "memberLeft"
+    assert notice["senderId"] == str(client_user.id)
 
 
 def test_removal_posts_a_notice(project, owner_api, member):

@@ -26,9 +26,8 @@ def test_changes_return_each_missed_message_in_order(project, owner, owner_api, 
 
     changes = get_changes(owner_api, project, 5)
 
-    assert [message["sequence"] for message in changes["messages"]] == list(
-        range(6, 6 + missed_count)
-    )
+    sequences = [message["sequence"] for message in changes["messages"]]
+    assert sequences == list(range(6, 6 + missed_count))
     assert (changes["revision"], changes["isTruncated"]) == (5 + missed_count, False)
 
 
@@ -57,14 +56,10 @@ def test_changes_include_deletion_and_withdrawal_of_cached_messages(project, own
         client_api, project, order_message["revision"]
     )["messages"]
 
-    assert (changed_text_message["sequence"], changed_text_message["deleted"]) == (
-        text_message["sequence"],
-        True,
-    )
-    assert (changed_order_message["sequence"], changed_order_message["changeOrder"]["state"]) == (
-        order_message["sequence"],
-        "withdrawn",
-    )
+    assert changed_text_message["sequence"] == text_message["sequence"]
+    assert changed_text_message["deleted"] is True
+    assert changed_order_message["sequence"] == order_message["sequence"]
+    assert changed_order_message["changeOrder"]["state"] == "withdrawn"
 
 
 def test_replaying_all_events_equals_a_fresh_page(
@@ -89,6 +84,5 @@ def test_replaying_all_events_equals_a_fresh_page(
     published.sort(key=lambda message: message["revision"])
 
     assert [message["revision"] for message in published] == list(range(1, len(published) + 1))
-    assert list({message["id"]: message for message in published}.values()) == list_messages(
-        client_api, project
-    )
+    replayed_by_id = {message["id"]: message for message in published}
+    assert list(replayed_by_id.values()) == list_messages(client_api, project)

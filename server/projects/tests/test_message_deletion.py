@@ -51,34 +51,31 @@ def test_text_is_erased_from_quotes_live(
 def test_queued_reply_to_a_deleted_message_is_accepted(project, owner_api, client_api, message):
     delete_message(owner_api, message)
 
-    assert (
-        get_json(send_message(client_api, project, replyToId=message["id"]))["replyTo"]["deleted"]
-        is True
-    )
+    response = send_message(client_api, project, replyToId=message["id"])
+
+    assert get_json(response)["replyTo"]["deleted"] is True
 
 
 def test_repeated_deletion_changes_nothing(owner_api, message):
-    assert get_json(delete_message(owner_api, message)) == get_json(
-        delete_message(owner_api, message)
-    )
+    deleted = get_json(delete_message(owner_api, message))
+
+    assert get_json(delete_message(owner_api, message)) == deleted
 
 
 def test_late_repeat_of_the_send_does_not_restore_the_message(project, owner_api, message):
     deleted = get_json(delete_message(owner_api, message))
 
-    assert (
-        get_json(send_message(owner_api, project, message["body"], clientTempId="temp-1"))
-        == deleted
-    )
+    response = send_message(owner_api, project, message["body"], clientTempId="temp-1")
+
+    assert get_json(response) == deleted
 
 
 def test_change_order_cannot_be_deleted(project, owner_api):
     change_order_message = get_json(post_change_order(owner_api, project))
 
-    assert get_error(delete_message(owner_api, change_order_message)) == (
-        409,
-        "message_not_deletable",
-    )
+    response = delete_message(owner_api, change_order_message)
+
+    assert get_error(response) == (409, "message_not_deletable")
 
 
 def test_system_notice_cannot_be_deleted(project, owner_api, member):

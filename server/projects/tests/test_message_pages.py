@@ -31,16 +31,17 @@ def test_page_of_120_messages(project, owner, owner_api, query, first_sequence, 
 
     page = get_json(get_page(owner_api, project, **query))
 
-    assert [message["sequence"] for message in page["messages"]] == list(
-        range(first_sequence, last_sequence + 1)
-    )
+    sequences = [message["sequence"] for message in page["messages"]]
+    assert sequences == list(range(first_sequence, last_sequence + 1))
     assert page["hasOlderMessages"] == (first_sequence > 1)
     assert page["hasNewerMessages"] == (last_sequence < 120)
     assert page["revision"] == 120
 
 
 def test_empty_project_has_an_empty_page(project, owner_api):
-    assert get_json(get_page(owner_api, project)) == {
+    response = get_page(owner_api, project)
+
+    assert get_json(response) == {
         "messages": [],
         "hasOlderMessages": False,
         "hasNewerMessages": False,

@@ -10,6 +10,8 @@ from tests.support.api import get_json
 from tests.support.files import build_pdf
 from tests.support.requests import download_document, set_avatar, upload_file, upload_plan
 
+JPEG_SIGNATURE = b"\xff\xd8"
+
 
 @pytest.fixture(scope="module")
 def endpoint_url():
@@ -47,9 +49,8 @@ def test_download_redirects_to_a_short_lived_signed_url(project, owner_api):
 
 
 def test_markup_cannot_run_as_a_page(project, owner_api):
-    document = get_json(upload_file(owner_api, project, b"<script>", fileName="page.html"))[
-        "document"
-    ]
+    response = upload_file(owner_api, project, b"<script>", fileName="page.html")
+    document = get_json(response)["document"]
 
     headers = follow_redirect(download_document(owner_api, document)).headers
 
@@ -62,15 +63,15 @@ def test_plan_pages_are_rendered_from_and_to_the_bucket(project, owner_api):
 
     page = follow_redirect(download_document(owner_api, document, "pages/2"))
 
-    assert page.content.startswith(b"\xff\xd8")
+    assert page.content.startswith(JPEG_SIGNATURE)
 
 
 def test_avatar_is_stored_whole(owner, owner_api):
     set_avatar(owner_api)
 
-    assert follow_redirect(owner_api.get(f"/users/{owner.id}/avatar")).content.startswith(
-        b"\xff\xd8"
-    )
+    response = follow_redirect(owner_api.get(f"/users/{owner.id}/avatar"))
+
+    assert response.content.startswith(JPEG_SIGNATURE)
 
 
 def test_deleting_the_message_empties_the_bucket(project, owner_api, bucket):

@@ -53,9 +53,8 @@ def test_marker_is_published_once_to_members_and_own_devices(
         "userId": str(client_user.id),
         "lastReadSequence": 2,
     }
-    assert (
-        event_recorder.list_events(owner) == event_recorder.list_events(client_user) == [expected]
-    )
+    assert event_recorder.list_events(owner) == [expected]
+    assert event_recorder.list_events(client_user) == [expected]
 
 
 def test_mute_concerns_only_the_caller(
@@ -63,10 +62,8 @@ def test_mute_concerns_only_the_caller(
 ):
     assert update_membership(client_api, project, muted=True)["muted"] is True
     assert get_project(owner_api, project)["muted"] is False
-    assert (event_recorder.list_types(client_user), event_recorder.list_types(owner)) == (
-        ["project.updated"],
-        [],
-    )
+    assert event_recorder.list_types(client_user) == ["project.updated"]
+    assert event_recorder.list_types(owner) == []
 
 
 def test_moving_the_marker_keeps_the_mute(project, client_api):

@@ -17,9 +17,8 @@ pytestmark = pytest.mark.usefixtures("stopped_worker")
 
 @pytest.fixture
 def version_1(project, owner_api):
-    return get_json(upload_plan(owner_api, project, planName="Level 1", body="First draft"))[
-        "document"
-    ]
+    response = upload_plan(owner_api, project, planName="Level 1", body="First draft")
+    return get_json(response)["document"]
 
 
 def test_first_version_is_1(version_1):
@@ -83,9 +82,9 @@ def test_versions_with_one_file_name_keep_their_own_content(project, owner_api):
         get_json(upload_plan(owner_api, project, content))["document"] for content in contents
     ]
 
-    assert [
-        read_download(download_document(owner_api, document)) for document in documents
-    ] == contents
+    responses = [download_document(owner_api, document) for document in documents]
+
+    assert [read_download(response) for response in responses] == contents
 
 
 def test_repeat_allocates_no_version(project, owner_api):
@@ -120,10 +119,9 @@ def test_old_version_stays_outdated_when_posted_again(project, owner_api, versio
 def test_quote_of_a_plan_has_its_name(project, owner_api):
     plan_message = get_json(upload_plan(owner_api, project, planName="Level 1"))
 
-    assert (
-        get_json(send_message(owner_api, project, replyToId=plan_message["id"]))["replyTo"]["title"]
-        == "Level 1"
-    )
+    response = send_message(owner_api, project, replyToId=plan_message["id"])
+
+    assert get_json(response)["replyTo"]["title"] == "Level 1"
 
 
 def test_plan_may_be_an_image(project, owner_api):
@@ -131,15 +129,15 @@ def test_plan_may_be_an_image(project, owner_api):
 
 
 def test_plan_of_another_type_is_refused(project, owner_api):
-    assert get_field_errors(upload_plan(owner_api, project, b"AC1032")) == {
-        "file": "plan_type_unsupported"
-    }
+    response = upload_plan(owner_api, project, b"AC1032")
+
+    assert get_field_errors(response) == {"file": "plan_type_unsupported"}
 
 
 def test_plan_needs_a_name(project, owner_api):
-    assert get_field_errors(upload_plan(owner_api, project, planName=" ")) == {
-        "planName": "required"
-    }
+    response = upload_plan(owner_api, project, planName=" ")
+
+    assert get_field_errors(response) == {"planName": "required"}
 
 
 def test_client_cannot_post_a_plan(project, client_api):
@@ -150,11 +148,5 @@ def test_client_cannot_post_a_plan(project, client_api):
 def test_concurrent_posts_get_distinct_versions(project, owner_api):
     responses = run_concurrently([partial(upload_plan, owner_api, project, build_pdf())] * 6)
 
-    assert sorted(get_json(response)["document"]["version"] for response in responses) == [
-        1,
-        2,
-        3,
-        4,
-        5,
-        6,
-    ]
+    versions = [get_json(response)["document"]["version"] for response in responses]
+    assert sorted(versions) == [1, 2, 3, 4, 5, 6]

@@ -35,11 +35,9 @@ def test_finished_preview_is_published(project, owner_api, client_user, event_re
 
     [event] = event_recorder.list_events(client_user, "message.updated")
     document = event["message"]["document"]
-    assert (document["previewState"], document["pageCount"], document["totalPageCount"]) == (
-        "ready",
-        3,
-        3,
-    )
+    assert document["previewState"] == "ready"
+    assert document["pageCount"] == 3
+    assert document["totalPageCount"] == 3
 
 
 def test_exactly_the_rendered_pages_can_be_fetched(project, owner_api):
@@ -53,9 +51,8 @@ def test_exactly_the_rendered_pages_can_be_fetched(project, owner_api):
 
 
 def test_photo_preview_is_upright_and_has_no_location(project, owner_api):
-    document = get_json(upload_photo(owner_api, project, build_image((80, 60), orientation=6)))[
-        "document"
-    ]
+    content = build_image((80, 60), orientation=6)
+    document = get_json(upload_photo(owner_api, project, content))["document"]
 
     image = download_image(owner_api, document, "pages/1")
 
@@ -63,9 +60,8 @@ def test_photo_preview_is_upright_and_has_no_location(project, owner_api):
 
 
 def test_heic_photo_gets_a_jpeg_thumbnail(project, owner_api):
-    document = get_json(upload_photo(owner_api, project, build_image(image_format="HEIF")))[
-        "document"
-    ]
+    content = build_image(image_format="HEIF")
+    document = get_json(upload_photo(owner_api, project, content))["document"]
 
     assert download_image(owner_api, document, "thumbnail").format == "JPEG"
 

@@ -50,10 +50,9 @@ def test_invites_end_before_the_purge(project, owner_api, non_member_api):
 
     delete_project(owner_api, project)
 
-    assert get_error(non_member_api.post("/invites/accept", {"code": code})) == (
-        404,
-        "invite_not_found",
-    )
+    response = non_member_api.post("/invites/accept", {"code": code})
+
+    assert get_error(response) == (404, "invite_not_found")
 
 
 def test_deletion_is_published_to_members(project, owner_api, client_user, event_recorder):

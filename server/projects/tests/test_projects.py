@@ -41,10 +41,9 @@ def test_name_length_counts_code_points(non_member_api):
 
 
 def test_pasted_name_becomes_one_line(non_member_api):
-    assert (
-        get_json(create_project(non_member_api, name=" Harbor\r\n\u00a0Dental\t"))["name"]
-        == "Harbor Dental"
-    )
+    response = create_project(non_member_api, name=" Harbor\r\n\u00a0Dental\t")
+
+    assert get_json(response)["name"] == "Harbor Dental"
 
 
 @pytest.mark.parametrize(
@@ -57,9 +56,9 @@ def test_pasted_name_becomes_one_line(non_member_api):
     ],
 )
 def test_invalid_field_is_named(non_member_api, field, value, expected_code):
-    assert get_field_errors(create_project(non_member_api, **{field: value})) == {
-        field: expected_code
-    }
+    response = create_project(non_member_api, **{field: value})
+
+    assert get_field_errors(response) == {field: expected_code}
 
 
 def test_list_holds_only_own_projects(project, non_member_api):

@@ -73,10 +73,9 @@ def test_search_covers_file_names_and_change_orders_newest_first(project, owner_
     upload_file(owner_api, project, fileName="oak_underlayment.xlsx")
     post_change_order(owner_api, project, title="Extra underlayment")
 
-    assert [result["type"] for result in search_messages(owner_api, "underlay")] == [
-        "changeOrder",
-        "file",
-    ]
+    results = search_messages(owner_api, "underlay")
+
+    assert [result["type"] for result in results] == ["changeOrder", "file"]
 
 
 def test_search_spans_own_projects_unless_one_is_given(project, owner, owner_api):

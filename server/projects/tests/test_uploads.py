@@ -42,10 +42,9 @@ def test_file_name_is_kept(project, owner_api, file_name):
     ids=["long", "path", "line break", "direction override"],
 )
 def test_unsafe_file_name_is_adjusted(project, owner_api, file_name, expected):
-    assert (
-        get_json(upload_file(owner_api, project, fileName=file_name))["document"]["fileName"]
-        == expected
-    )
+    response = upload_file(owner_api, project, fileName=file_name)
+
+    assert get_json(response)["document"]["fileName"] == expected
 
 
 def test_content_decides_the_mime_type(project, owner_api):
@@ -55,9 +54,9 @@ def test_content_decides_the_mime_type(project, owner_api):
 
 
 def test_photo_has_its_upright_size_before_the_preview(project, owner_api):
-    document = get_json(upload_photo(owner_api, project, build_image((80, 60), orientation=6)))[
-        "document"
-    ]
+    content = build_image((80, 60), orientation=6)
+
+    document = get_json(upload_photo(owner_api, project, content))["document"]
 
     assert (document["width"], document["height"], document["previewState"]) == (60, 80, "pending")
 
@@ -73,9 +72,9 @@ def test_empty_file_is_refused(project, owner_api):
 
 
 def test_photo_must_be_an_image(project, owner_api):
-    assert get_field_errors(upload_photo(owner_api, project, b"<svg/>")) == {
-        "file": "photo_invalid"
-    }
+    response = upload_photo(owner_api, project, b"<svg/>")
+
+    assert get_field_errors(response) == {"file": "photo_invalid"}
 
 
 def test_size_limit_is_exact(project, owner_api, monkeypatch):
