@@ -72,7 +72,7 @@ def read_storage() -> dict[str, Any]:
     bucket_name = env.str("S3_BUCKET", "")
     if not bucket_name:
         return {
-            "BACKEND": "django.core.files.storage.FileSystemStorage",
+            "BACKEND": "core.storage.DurableFileSystemStorage",
             "OPTIONS": {"allow_overwrite": True},
         }
 

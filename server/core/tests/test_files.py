@@ -1,3 +1,4 @@
+import os
 from io import BytesIO
 
 import pytest
@@ -22,6 +23,15 @@ def test_file_that_is_never_committed_is_deleted_after_6_hours(
         run_task(tasks.enqueue_pending_work)
 
         assert list_stored_files(media_root) == expected_files
+
+
+def test_upload_is_flushed_to_disk(project, owner_api, monkeypatch):
+    flushed_sizes = []
+    monkeypatch.setattr(os, "fsync", lambda fd: flushed_sizes.append(os.fstat(fd).st_size))
+
+    upload_file(owner_api, project, bytes(1000))
+
+    assert flushed_sizes == [1000]
 
 
 def test_committed_file_is_kept(project, owner_api, media_root):
