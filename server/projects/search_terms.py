@@ -25,6 +25,9 @@ REPLACEMENTS = str.maketrans(
 )
 # The "x" between two numbers, with any inch or foot mark and spaces around it.
 DIMENSION_SEPARATOR = re.compile(r"(?<=\d)[\"'\u2019\u201d\u2032]{0,2} ?x ?(?=\d)")
+# "CO #2" is one term, so that it does not find every change order whose amount starts with 2.
+CHANGE_ORDER_PREFIX = re.compile(r"\bco[ #-]+(?=\d)")
+THOUSANDS_SEPARATOR = re.compile(r"(?<=\d),(?=\d{3})")
 # Chinese and Japanese have no spaces between words, so each of their characters is a term.
 IDEOGRAPH = re.compile(r"[\u3040-\u30ff\u3400-\u9fff]")
 # Letters and digits, and the punctuation inside a number such as 3/8 or 2.5.
@@ -32,16 +35,20 @@ TERM = re.compile(r"(?:[^\W_]|(?<=\d)[/.,](?=\d))+")
 
 
 def build_search_vector(text: str) -> str:
-    """Return a `tsvector` literal. `12x24` and `101,102` are indexed both whole and in parts."""
-    folded_text = _fold_text(text)
-    folded_text += "\n" + folded_text.replace(",", "\n")
-    terms = {*_split_terms(folded_text, "x"), *_split_terms(folded_text, " x ")}
+    """Return a `tsvector` literal. A size such as 12x24 is indexed both whole and in parts."""
+    text = _fold_text(text)
+    # A comma between digits can belong to the number, separate thousands or separate list items.
+    text = "\n".join([text, THOUSANDS_SEPARATOR.sub("", text), text.replace(",", "\n")])
+    terms = {
+        *_split_terms(_join_compounds(text)),
+        *_split_terms(DIMENSION_SEPARATOR.sub(" x ", text)),
+    }
     return " ".join(sorted(terms))
 
 
 def build_search_query(text: str) -> str:
     """Return a `tsquery` literal that needs every term as a prefix, or "" without any term."""
-    return " & ".join(f"{term}:*" for term in _split_terms(_fold_text(text), "x"))
+    return " & ".join(f"{term}:*" for term in _split_terms(_join_compounds(_fold_text(text))))
 
 
 def _fold_text(text: str) -> str:
@@ -52,6 +59,9 @@ def _fold_text(text: str) -> str:
     return IDEOGRAPH.sub(r" \g<0> ", text)
 
 
-def _split_terms(folded_text: str, dimension_separator: str) -> list[str]:
-    text = DIMENSION_SEPARATOR.sub(dimension_separator, folded_text)
+def _join_compounds(text: str) -> str:
+    return CHANGE_ORDER_PREFIX.sub("co", DIMENSION_SEPARATOR.sub("x", text))
+
+
+def _split_terms(text: str) -> list[str]:
     return [term[:MAX_TERM_LENGTH] for term in TERM.findall(text)]

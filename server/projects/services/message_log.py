@@ -64,8 +64,9 @@ def _set_derived_fields(message: Message) -> None:
 def _list_labels(message: Message) -> list[str]:
     """Return the searchable texts of what `message` embeds, its title first."""
     labels = []
-    if message.change_order:
-        labels += [message.change_order.title, message.change_order.description]
+    if change_order := message.change_order:
+        labels += [change_order.title, change_order.description]
+        labels += [f"CO #{change_order.number}", f"{change_order.amount:,.2f}"]
     if message.measurement_link:
         labels.append(message.measurement_link.name)
     if message.document and message.document.plan:

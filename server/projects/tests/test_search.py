@@ -37,6 +37,8 @@ def search_messages(api, query, **parameters):
         ('Porcelain 12" X 24"', "12x24"),
         ("Porcelain 12×24", "12x"),
         ("Total is $1,240.50.", "1,240"),
+        ("Total is $1,240.50.", "1240"),
+        ("Did Dana see CO#3?", "co 3"),
         ("Rooms 101,102,103", "102"),
         ("Order 12x24,18x18", "18x18"),
         ("Mail dana@example.com", "dana@example.com"),
@@ -76,6 +78,16 @@ def test_search_covers_file_names_and_change_orders_newest_first(project, owner_
     results = search_messages(owner_api, "underlay")
 
     assert [result["type"] for result in results] == ["changeOrder", "file"]
+
+
+@pytest.mark.parametrize("query", ["CO #2", "CO 2", "co2", "1,150", "1150", "$1,150.00"])
+def test_change_order_is_found_by_its_number_or_amount(project, owner_api, query):
+    post_change_order(owner_api, project, amount="240")
+    post_change_order(owner_api, project, amount="1150")
+
+    results = search_messages(owner_api, query)
+
+    assert [result["changeOrder"]["number"] for result in results] == [2]
 
 
 def test_search_spans_own_projects_unless_one_is_given(project, owner, owner_api):
