@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 
 import type { Phone } from './support/Phone';
-import { getFixturePath, test } from './support/test';
+import { getFixturePath, type Job, test } from './support/test';
 
 const LEVEL_1 = { kind: 'plan', planName: 'Level 1' } as const;
 
@@ -12,6 +12,10 @@ async function sendPhoto(phone: Phone, fixtureName: string, caption: string) {
   await phone.pickFiles('Photo library', getFixturePath(fixtureName));
   await phone.getField('Add a caption').fill(caption);
   await phone.pressButton('Send');
+}
+
+function postPhoto({ owner, project }: Job, body: string) {
+  return owner.postDocument(project, getFixturePath('tile.jpg'), { kind: 'photo', body });
 }
 
 function getImage(phone: Phone, name: string) {
@@ -131,10 +135,7 @@ test('a file downloads on the other phone with its name and content', async ({
 });
 
 test('Show in chat leads from Documents to the message', async ({ job, openJobChat }) => {
-  await job.owner.postDocument(job.project, getFixturePath('tile.jpg'), {
-    kind: 'photo',
-    body: 'Bath tile',
-  });
+  await postPhoto(job, 'Bath tile');
   await job.owner.postNotes(job.project, 60);
   const phone = await openJobChat(job.owner);
 
@@ -163,14 +164,8 @@ test('a document posted again outlives its first message', async ({ job, openJob
 });
 
 test("swiping moves between a project's photos", async ({ job, openJobChat }) => {
-  await job.owner.postDocument(job.project, getFixturePath('tile.jpg'), {
-    kind: 'photo',
-    body: 'Before',
-  });
-  await job.owner.postDocument(job.project, getFixturePath('tile.jpg'), {
-    kind: 'photo',
-    body: 'After',
-  });
+  await postPhoto(job, 'Before');
+  await postPhoto(job, 'After');
   const phone = await openJobChat(job.owner);
   await phone.getMessage('Before').getByRole('button').click();
 

@@ -14,6 +14,7 @@ import { toastStore } from '@/store/toastStore';
 import type { FakePlatformSignIn } from '@dev/fakes/FakePlatformSignIn';
 
 import { OWNER, PROJECT_NAME } from './builders';
+import { buildPickedPhoto } from './documentBuilders';
 import { fillFields, pressButton, runAndRender } from './interactions';
 import { TestDevice } from './TestDevice';
 
@@ -52,6 +53,12 @@ export class TestApp {
   readonly network = this.device.network;
   readonly project = this.device.project;
   readonly services = { ...this.device.services, ...createUiServices() };
+
+  /** Makes the camera return a photo. */
+  stubCamera(): void {
+    const files = [buildPickedPhoto()];
+    this.services.mediaPicker.takePhoto.mockResolvedValue({ status: 'picked', files });
+  }
 
   /** Leaves the device as an earlier launch would: signed in, with everything cached. */
   async storeSession(user: User = OWNER): Promise<void> {

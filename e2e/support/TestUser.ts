@@ -23,11 +23,9 @@ export class TestUser {
   readonly api;
   readonly id;
   readonly email;
+  readonly password = DEFAULT_PASSWORD;
 
-  private constructor(
-    private readonly authResult: AuthResult,
-    readonly password: string,
-  ) {
+  private constructor(private readonly authResult: AuthResult) {
     const { user, accessToken, refreshToken } = authResult;
     const tokenManager = new TokenManager({
       publicApi,
@@ -41,17 +39,7 @@ export class TestUser {
 
   static async signUp(displayName: string, { companyName = '', email = buildUniqueEmail() } = {}) {
     const body = { displayName, companyName, email, password: DEFAULT_PASSWORD };
-    return new TestUser(
-      await readData(publicApi.POST('/api/v1/auth/sign-up', { body })),
-      body.password,
-    );
-  }
-
-  static async signIn(body: { email: string; password: string }) {
-    return new TestUser(
-      await readData(publicApi.POST('/api/v1/auth/sign-in', { body })),
-      body.password,
-    );
+    return new TestUser(await readData(publicApi.POST('/api/v1/auth/sign-up', { body })));
   }
 
   createProject(name: string, details: { siteAddress?: string; description?: string } = {}) {

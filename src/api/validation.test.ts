@@ -16,8 +16,8 @@ describe('a required text', () => {
     expect(rule.safeParse(`${'a'.repeat(80)}🔨`).success).toBe(false);
   });
 
-  test('cannot be only spaces', () => {
-    expect(rule.safeParse('  ').error?.issues).toMatchObject([{ message: 'Enter a name.' }]);
+  test.each(['  ', '\u200B \0'])('cannot be the blank text %j', (text) => {
+    expect(rule.safeParse(text).error?.issues).toMatchObject([{ message: 'Enter a name.' }]);
   });
 });
 
@@ -42,10 +42,4 @@ test.each([
   [MAX_FILE_BYTES + 1, 'This file is over the 100 MB limit'],
 ])('the problem of a file of %i bytes is %j', (sizeBytes, expectedProblem) => {
   expect(findFileProblem(buildPickedFile({ sizeBytes }))).toBe(expectedProblem);
-});
-
-test('treats text of only invisible characters as blank', () => {
-  const rule = buildRequiredTextRule({ maxLength: 80 }, 'Enter a name.');
-
-  expect(rule.safeParse('\u200B \0').error?.issues[0]?.message).toBe('Enter a name.');
 });

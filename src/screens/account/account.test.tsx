@@ -7,7 +7,6 @@ import {
   PROJECT_ID,
   PROJECT_NAME,
 } from '@dev/testing/builders';
-import { buildPickedPhoto } from '@dev/testing/documentBuilders';
 import {
   fillFields,
   getButton,
@@ -37,21 +36,21 @@ describe('Edit profile', () => {
     await pressButton('Edit profile');
   });
 
-  test('requires a name, and shows the saved one', async () => {
+  test('requires a name', async () => {
     await fillFields({ 'Your name': ' ' });
     await pressButton('Save');
-    expect(getFieldError('Your name')).toHaveTextContent('Enter your name.');
 
+    expect(getFieldError('Your name')).toHaveTextContent('Enter your name.');
+  });
+
+  test('shows the saved name', async () => {
     await fillFields({ 'Your name': 'Alex Moreno' });
     await pressButton('Save');
     expect(screen.getByText('Alex Moreno')).toBeOnTheScreen();
   });
 
   test('reports a photo that cannot be uploaded and keeps no copy', async () => {
-    app.services.mediaPicker.takePhoto.mockResolvedValue({
-      status: 'picked',
-      files: [buildPickedPhoto()],
-    });
+    app.stubCamera();
     app.network.failRequests('PUT /me/avatar', { status: 400, code: 'photo_invalid' });
 
     await pressButton('Add photo');
@@ -62,28 +61,32 @@ describe('Edit profile', () => {
   });
 });
 
-test('Sign out warns about an unsent photo, and the next user inherits nothing', async () => {
-  app.services.mediaPicker.takePhoto.mockResolvedValue({
-    status: 'picked',
-    files: [buildPickedPhoto()],
+describe('Sign out', () => {
+  beforeEach(async () => {
+    app.stubCamera();
+    await app.launchOffline();
+    await openChat();
+    await pressButton('Take photo');
+    await pressButton('Send');
+    await fillFields({ Message: 'Almost done' });
+    await pressButton('Back');
+    await pressButton('Account');
+
+    await pressButton('Sign out');
   });
-  await app.launchOffline();
-  await openChat();
-  await pressButton('Take photo');
-  await pressButton('Send');
-  await fillFields({ Message: 'Almost done' });
-  await pressButton('Back');
-  await pressButton('Account');
 
-  await pressButton('Sign out');
-  expect(screen.getByText('1 unsent photo will be lost.')).toBeOnTheScreen();
+  test('warns about an unsent photo', () => {
+    expect(screen.getByText('1 unsent photo will be lost.')).toBeOnTheScreen();
+  });
 
-  await pressButton('Sign out anyway');
-  app.network.goOnline();
-  await signIn(CLIENT.email);
-  await openChat();
-  expect(getHeading('No messages yet')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  test('leaves no outbox item or draft for the next user', async () => {
+    await pressButton('Sign out anyway');
+    app.network.goOnline();
+    await signIn(CLIENT.email);
+    await openChat();
+    expect(getHeading('No messages yet')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+  });
 });
 
 describe('Delete account', () => {

@@ -65,19 +65,17 @@ describe('the form', () => {
     expect(app.network.getRequestBodies(POST_ROUTE)).toMatchObject([{ amount, currency: 'USD' }]);
   });
 
-  test('gives the cause beside a refused amount and keeps the input', async () => {
-    await fillForm('');
+  test.each([
+    ['1e3', /in digits/],
+    ['0.005', /two decimal places/],
+    ['10000000000', /under 10 billion/],
+  ])('keeps the refused amount %s with the cause beside it', async (amount, expectedText) => {
+    await fillForm(amount);
 
-    for (const [amount, expectedText] of [
-      ['1e3', /in digits/],
-      ['0.005', /two decimal places/],
-      ['10000000000', /under 10 billion/],
-    ] as const) {
-      await fillFields({ Amount: amount });
-      await pressButton('Post change order');
-      expect(getFieldError('Amount')).toHaveTextContent(expectedText);
-      expect(screen.getByLabelText('Amount')).toHaveDisplayValue(amount);
-    }
+    await pressButton('Post change order');
+
+    expect(getFieldError('Amount')).toHaveTextContent(expectedText);
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue(amount);
   });
 
   test("uses the project's currency once it has one", async () => {

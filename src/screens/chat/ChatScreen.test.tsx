@@ -87,11 +87,14 @@ describe('delivery', () => {
       expect(screen.queryByLabelText('Message')).toBeNull();
     });
 
-    test('can be copied and discarded', async () => {
+    test('can be copied', async () => {
       await pressButton('Copy or discard');
       await pressButton('Copy');
-      expect(app.services.sharing.copyText).toHaveBeenCalledWith('Tile is here');
 
+      expect(app.services.sharing.copyText).toHaveBeenCalledWith('Tile is here');
+    });
+
+    test('can be discarded', async () => {
       await pressButton('Copy or discard');
       await pressButton('Discard');
       expect(screen.queryByText('Tile is here')).toBeNull();

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { OWNER } from '@dev/testing/builders';
-import { buildPickedPhoto } from '@dev/testing/documentBuilders';
 import { getButton, pressButton, runAndRender } from '@dev/testing/interactions';
 import { openChat, sendText, TestApp } from '@dev/testing/TestApp';
 
@@ -24,10 +23,7 @@ test('one tap sends every failed message again, in order', async () => {
 });
 
 test('canceling an upload asks before it discards the photo', async () => {
-  app.services.mediaPicker.takePhoto.mockResolvedValue({
-    status: 'picked',
-    files: [buildPickedPhoto()],
-  });
+  app.stubCamera();
   await app.launchOffline();
   await openChat();
   await pressButton('Take photo');

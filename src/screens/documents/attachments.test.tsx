@@ -67,18 +67,29 @@ describe('attaching', () => {
     ]);
   });
 
-  test('shows an upload at once, with progress and Cancel', async () => {
-    app.network.stallRequests(UPLOAD_ROUTE);
-    await pickFile({ fileName: '12" tile.pdf' });
-    await pressButton('Send');
-
-    await runAndRender(() => app.services.fileTransfer.lastUpload?.onProgress(0.4));
-    expect(screen.getByRole('progressbar', { name: 'Upload progress' })).toHaveAccessibilityValue({
-      now: 40,
+  describe('an upload in flight', () => {
+    beforeEach(async () => {
+      app.network.stallRequests(UPLOAD_ROUTE);
+      await pickFile({ fileName: '12" tile.pdf' });
+      await pressButton('Send');
     });
 
-    await pressButton('Cancel upload');
-    expect(screen.queryByText('12" tile.pdf')).toBeNull();
+    test('shows its progress', async () => {
+      await runAndRender(() => app.services.fileTransfer.lastUpload?.onProgress(0.4));
+
+      expect(screen.getByRole('progressbar', { name: 'Upload progress' })).toHaveAccessibilityValue(
+        {
+          now: 40,
+        },
+      );
+    });
+
+    test('can be canceled', async () => {
+      await pressButton('Cancel upload');
+      await pressButton('Discard');
+
+      expect(screen.queryByText('12" tile.pdf', { includeHiddenElements: true })).toBeNull();
+    });
   });
 });
 
