@@ -17,7 +17,7 @@ export class FakeFileTransfer implements FileTransfer {
     const file = new Blob([this.fileStore.readBlob(request.path)], { type: request.mimeType });
     body.append('file', file, request.path.split('/').at(-1));
 
-    const xhr = await sendRequest({ ...request, body });
+    const xhr = await sendXhr({ ...request, body });
     const responseBody: Blob | null = xhr.response;
     return new Response(responseBody?.size ? responseBody : null, {
       status: xhr.status,
@@ -26,7 +26,7 @@ export class FakeFileTransfer implements FileTransfer {
   }
 
   async downloadFile(request: DownloadRequest): Promise<DownloadResult> {
-    const { status, response } = await sendRequest({ ...request, method: 'GET' });
+    const { status, response } = await sendXhr({ ...request, method: 'GET' });
     if (status !== 200) return { status, sizeBytes: 0 };
     const { sizeBytes } = await this.fileStore.writeBlob(request.path, response);
     return { status, sizeBytes };
@@ -34,7 +34,7 @@ export class FakeFileTransfer implements FileTransfer {
 }
 
 /** Reports the progress of `body` when there is one, and of the response otherwise. */
-function sendRequest(
+function sendXhr(
   request: DownloadRequest & { method: string; body?: FormData },
 ): Promise<XMLHttpRequest> {
   const { method, url, headers, body, signal, onProgress } = request;

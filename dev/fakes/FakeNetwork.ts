@@ -19,7 +19,7 @@ const CLOSE_CODE_UNAUTHORIZED = 4401;
 type RouteFilter = Route | '*';
 type Interceptor = (forwardRequest: () => Response) => Response | Promise<Response>;
 
-function matchesFilter(filter: RouteFilter, request: FakeRequest): boolean {
+function matchesRouteFilter(filter: RouteFilter, request: FakeRequest): boolean {
   return filter === '*' || matchRoute(filter, request) !== null;
 }
 
@@ -81,7 +81,7 @@ export class FakeNetwork {
 
   /** The requests made while online, since the last `clearRequests`. */
   getRequests(filter: RouteFilter): FakeRequest[] {
-    return this.requests.filter((request) => matchesFilter(filter, request));
+    return this.requests.filter((request) => matchesRouteFilter(filter, request));
   }
 
   getRequestBodies(route: Route): unknown[] {
@@ -130,7 +130,7 @@ export class FakeNetwork {
   private async routeRequest(request: FakeRequest): Promise<Response> {
     const forwardRequest = (): Response => this.server.handleRequest(request);
     for (const [filter, interceptor] of this.interceptors) {
-      if (matchesFilter(filter, request)) return interceptor(forwardRequest);
+      if (matchesRouteFilter(filter, request)) return interceptor(forwardRequest);
     }
     return forwardRequest();
   }

@@ -27,12 +27,6 @@ interface ProductionOptions {
   dataDirectory: string;
 }
 
-export function getDatabaseUrl(nameSuffix: string): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///chalkline');
-  url.pathname += `_${nameSuffix}`;
-  return url.href;
-}
-
 export function getRedisUrl(databaseNumber: number): string {
   return new URL(`/${databaseNumber}`, process.env.REDIS_URL ?? `redis://${LOOPBACK_HOST}`).href;
 }

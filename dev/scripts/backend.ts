@@ -54,6 +54,13 @@ export function buildMeasurementCommand(addresses: BackendAddresses): Command {
   );
 }
 
+/** The URL of a test database, named after the one in `DATABASE_URL`. */
+export function getDatabaseUrl(nameSuffix: string): string {
+  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///chalkline');
+  url.pathname += `_${nameSuffix}`;
+  return url.href;
+}
+
 export function getHealthUrl({ apiPort }: BackendAddresses): string {
   return `http://${LOOPBACK_HOST}:${apiPort}/api/v1/health`;
 }

@@ -4,7 +4,7 @@ import type { NetConnectOpts } from 'node:net';
 import { promisify } from 'node:util';
 
 import type { Message } from '@/api/types';
-import { getDatabaseUrl } from '@dev/production/productionBackend';
+import { getDatabaseUrl } from '@dev/scripts/backend';
 
 export const DATABASE_URL = getDatabaseUrl('faults');
 

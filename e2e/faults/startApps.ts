@@ -13,7 +13,7 @@ import { HeadlessApp } from './HeadlessApp';
 import { TcpProxy } from './TcpProxy';
 
 /** The apps of one project's users, by role. */
-export type ProjectApps = Record<'owner' | InviteRole, HeadlessApp>;
+type ProjectApps = Record<'owner' | InviteRole, HeadlessApp>;
 
 async function signUp({ url }: ApiProcess): Promise<{ account: AuthResult; api: ApiClient }> {
   const services = { apiUrl: url, fetch };

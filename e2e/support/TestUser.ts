@@ -7,6 +7,7 @@ import { getProjectParams } from '@/api/queries';
 import { TokenManager } from '@/api/TokenManager';
 import { readResponseJson } from '@/api/transport';
 import type { AuthResult, DocumentKind, InviteRole, Message, Project } from '@/api/types';
+import { buildFormData } from '@dev/production/uploads';
 
 import { API_URL } from './environment';
 
@@ -94,10 +95,8 @@ export class TestUser {
     filePath: string,
     fields: { kind: DocumentKind; planName?: string; body?: string; fileName?: string },
   ) {
-    const form = new FormData();
     const textFields = { fileName: path.basename(filePath), ...fields, clientTempId: randomUUID() };
-    for (const [name, value] of Object.entries(textFields)) form.append(name, value);
-    form.append('file', (await openAsBlob(filePath)) as Blob);
+    const form = buildFormData(textFields, (await openAsBlob(filePath)) as Blob);
     const response = await this.fetchRoute(`/projects/${project.id}/documents`, {
       method: 'POST',
       body: form,

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import {
   type BackendAddresses,
   buildBackendEnvironment,
+  getDatabaseUrl,
   LOAD_DEMO_COMMAND,
   LOOPBACK_HOST,
 } from '@dev/scripts/backend';
@@ -31,15 +32,9 @@ const MEDIA_DIRECTORY = path.join(ROOT_DIRECTORY, 'test-results/media');
 
 const RAISED_RATE = '100000/1h';
 
-function getDatabaseUrl(): string {
-  const url = new URL(process.env.DATABASE_URL ?? 'postgres:///chalkline');
-  url.pathname += '_e2e';
-  return url.href;
-}
-
 export const BACKEND_ENVIRONMENT: Environment = {
   ...buildBackendEnvironment(BACKEND_ADDRESSES),
-  DATABASE_URL: getDatabaseUrl(),
+  DATABASE_URL: getDatabaseUrl('e2e'),
   EMAIL_URL: `filemail:///${EMAIL_DIRECTORY}`,
   MEDIA_ROOT: MEDIA_DIRECTORY,
   // All tests share one IP address. Limits per account keep their defaults, so they can be tested.
