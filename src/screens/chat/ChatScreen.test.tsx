@@ -97,7 +97,8 @@ describe('delivery', () => {
     test('can be discarded', async () => {
       await pressButton('Copy or discard');
       await pressButton('Discard');
-      expect(screen.queryByText('Tile is here')).toBeNull();
+
+      expect(screen.queryByText('Tile is here', { includeHiddenElements: true })).toBeNull();
     });
   });
 });
