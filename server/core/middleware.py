@@ -1,8 +1,10 @@
 """ASGI middleware that wraps Django's HTTP handler."""
 
+import asyncio
 import json
 import re
 from collections.abc import Awaitable, Callable, Mapping
+from contextlib import AsyncExitStack
 from typing import Any
 
 from rest_framework.exceptions import APIException
@@ -34,6 +36,34 @@ class NoStoreMiddleware:
             await send(message)
 
         await self.application(scope, receive, send_with_header)
+
+
+class ConcurrencyLimitMiddleware:
+    """Queues the requests beyond `limit`, for each of which Django would start a thread.
+
+    A request counts from the end of its body to the start of its response, so slow uploads and
+    downloads delay no other request.
+    """
+
+    def __init__(self, application: Application, *, limit: int) -> None:
+        self.application = application
+        self.semaphore = asyncio.Semaphore(limit)
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        exit_stack = AsyncExitStack()
+
+        async def receive_then_acquire() -> Mapping[str, Any]:
+            message = await receive()
+            if message["type"] == "http.request" and not message.get("more_body"):
+                await exit_stack.enter_async_context(self.semaphore)
+            return message
+
+        async def release_then_send(message: Mapping[str, Any]) -> None:
+            await exit_stack.aclose()
+            await send(message)
+
+        async with exit_stack:
+            await self.application(scope, receive_then_acquire, release_then_send)
 
 
 class BodyLimitMiddleware:

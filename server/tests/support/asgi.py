@@ -2,12 +2,12 @@ import json
 
 from asgiref.testing import ApplicationCommunicator
 
-from config.asgi import application
+from config import asgi
 from tests.support.sockets import TIMEOUT_SECONDS
 
 
 class HttpRequest(ApplicationCommunicator):
-    def __init__(self, method, path, headers):
+    def __init__(self, method, path, headers, application=asgi.application):
         encoded_headers = [(name.encode(), str(value).encode()) for name, value in headers.items()]
         scope = {
             "type": "http",
