@@ -1,11 +1,8 @@
 """The base serializer, input fields and response bodies that all apps use."""
 
-from functools import cache
 from typing import Any
 
-from django.utils.functional import cached_property
 from rest_framework import serializers
-from rest_framework.utils.serializer_helpers import BindingDict
 
 from core.errors import ErrorCode, ErrorType
 from core.text import remove_format_characters
@@ -18,22 +15,6 @@ class Serializer(serializers.Serializer[Any]):
         serializer = cls(data=data, partial=partial)
         serializer.is_valid(raise_exception=True)
         return dict(serializer.validated_data)
-
-    @cached_property
-    def fields(self) -> BindingDict:
-        """The fields are shared between instances, so none of them can read `context`.
-
-        The base class copies them for every instance, which takes longer than serializing one.
-        """
-        return self._build_fields(partial=self.partial)
-
-    @classmethod
-    @cache
-    def _build_fields(cls, *, partial: bool) -> BindingDict:
-        serializer = cls(partial=partial)
-        fields = BindingDict(serializer)
-        fields.update(serializer.get_fields())
-        return fields
 
 
 class TextField(serializers.CharField):
