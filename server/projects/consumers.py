@@ -7,7 +7,6 @@ from enum import IntEnum
 from typing import Any, NoReturn
 from uuid import UUID
 
-from channels.consumer import get_handler_name
 from channels.db import database_sync_to_async
 from channels.exceptions import StopConsumer
 from channels.generic.websocket import AsyncWebsocketConsumer
@@ -54,11 +53,6 @@ class EventConsumer(AsyncWebsocketConsumer):
                     await super().__call__(*args, **kwargs)
             except (TimeoutError, TokenNotValid):
                 await self.close(CloseCode.UNAUTHORIZED)
-
-    async def dispatch(self, message: dict[str, Any]) -> None:
-        # The base method checks the database connections in a worker thread before every event,
-        # which `database_sync_to_async` already does around the few calls that need one.
-        await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
         try:
