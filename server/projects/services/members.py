@@ -26,6 +26,8 @@ def change_member_role(*, project_id: UUID, user: User, member_id: UUID, role: s
     membership = _get_non_owner_membership(project, member_id)
     require_active(project)
     if membership.role != role:
+        # The person could leave and rejoin with the share code of their previous role.
+        revoke_invites(project, Q(email=None, role=membership.role))
         membership.role = role
         membership.save(update_fields=["role"])
         append_system_message(

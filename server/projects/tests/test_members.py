@@ -76,6 +76,15 @@ def test_role_change_posts_one_notice(project, owner_api, member):
     assert event["role"] == "client"
 
 
+def test_role_change_revokes_only_the_share_code_of_the_previous_role(project, owner_api, member):
+    create_invite(owner_api, project, role="member")
+    client_invite = get_json(create_invite(owner_api, project, role="client"))
+
+    change_role(owner_api, project, member, "client")
+
+    assert get_json(owner_api.get(f"/projects/{project.id}/invites")) == [client_invite]
+
+
 def test_nobody_can_be_made_a_second_owner(project, owner_api, member):
     response = change_role(owner_api, project, member, "owner")
 

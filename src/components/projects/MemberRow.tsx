@@ -69,7 +69,7 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
       {overlay === 'changeRole' && (
         <ConfirmDialog
           title={`Make ${displayName} ${ROLE_PHRASES[otherRole]}?`}
-          message={ROLE_DESCRIPTIONS[otherRole]}
+          message={`${ROLE_DESCRIPTIONS[otherRole]} The share code for joining as ${ROLE_PHRASES[member.role]} stops working.`}
           confirmLabel="Change role"
           onConfirm={changeRole}
           onClose={closeOverlay}
