@@ -19,7 +19,8 @@ function postPhoto({ owner, project }: Job, body: string) {
 }
 
 function getImage(phone: Phone, name: string) {
-  return phone.page.getByAltText(name, { exact: true });
+  // The thumbnail has the same name, and stays mounted until the full image has loaded.
+  return phone.page.getByAltText(name, { exact: true }).last();
 }
 
 test('acceptance 8: a plan with the same name becomes the next version', async ({
