@@ -1,10 +1,10 @@
 import { formatFileSize, shortenFileName } from './files';
 
 test.each([
-  [1, '1 KB'],
-  [999 * 1024, '999 KB'],
-  [1_300_000, '1.2 MB'],
-  [100 * 1024 * 1024, '100 MB'],
+  [1, '1\u00A0KB'],
+  [999 * 1024, '999\u00A0KB'],
+  [1_300_000, '1.2\u00A0MB'],
+  [100 * 1024 * 1024, '100\u00A0MB'],
 ])('%i bytes are shown as %s', (sizeBytes, expectedText) => {
   expect(formatFileSize(sizeBytes)).toBe(expectedText);
 });

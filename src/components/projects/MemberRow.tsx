@@ -43,8 +43,8 @@ export function MemberRow({ member }: { member: Member }): ReactNode {
       <ListRow
         leading={<Avatar id={userId} name={displayName} avatarUrl={avatarUrl} size={40} />}
         title={isOwnRow ? `${displayName} (you)` : displayName}
+        titleAccessory={<Pill {...ROLE_PILLS[member.role]} />}
         subtitle={isOwnRow ? companyName || email : (email ?? companyName)}
-        trailing={<Pill {...ROLE_PILLS[member.role]} />}
         onPress={canManage && !isOwnRow ? () => setOverlay('menu') : undefined}
       />
       {overlay === 'menu' && (

@@ -34,7 +34,7 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Text variant="heading" numberOfLines={3} className="flex-1">
+          <Text variant="heading" numberOfLines={3} className="min-w-0 flex-1">
             {title}
           </Text>
           {titleAccessory}
