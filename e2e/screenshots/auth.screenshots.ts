@@ -26,6 +26,14 @@ test('welcome and sign-in', async ({ openApp, job }) => {
   await captureScreen(phone, 'web-new-password');
 });
 
+test('the page of a revoked invite', async ({ openApp, job }) => {
+  const { id, url } = await job.owner.createInvite(job.project, { role: 'client' });
+  await job.owner.fetchRoute(`/invites/${id}`, { method: 'DELETE' });
+  const phone = await openApp();
+  await phone.page.goto(url);
+  await captureScreen(phone, 'web-invite-revoked');
+});
+
 test('sign-up from an invite link', async ({ openApp, job }) => {
   const { url } = await job.owner.createInvite(job.project, { role: 'client' });
   const phone = await openApp();

@@ -13,7 +13,11 @@ const DEVICES = [
 const SETTLE_MS = 600;
 const REPAINT_MS = 150;
 
-async function emulateDevice({ page }: Phone, { viewport, insets }: (typeof DEVICES)[number]) {
+/** Call it before opening a screen whose scroll position a later change of insets would shift. */
+export async function emulateDevice(
+  { page }: Phone,
+  { viewport, insets }: (typeof DEVICES)[number] = DEVICES[0],
+) {
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.setViewportSize(viewport);
@@ -36,7 +40,7 @@ export async function captureScreen(phone: Phone, name: string) {
       });
     }
   }
-  await emulateDevice(phone, DEVICES[0]);
+  await emulateDevice(phone);
 }
 
 export function getDemoLogin(name: keyof typeof logins.users): Login {

@@ -1,4 +1,4 @@
-import { captureScreen, getDemoLogin } from './capture';
+import { captureScreen, emulateDevice, getDemoLogin } from './capture';
 import { loadDemoData } from '../support/environment';
 import { failRequests, stallRequests } from '../support/network';
 import { getFixturePath, PROJECT_NAME, test } from '../support/test';
@@ -35,7 +35,8 @@ test('the attach menu', async ({ openJobChat }) => {
 
 test('as the client', async ({ openJobChat }) => {
   const phone = await openJobChat(getDemoLogin('dana'));
-  await phone.scrollUpTo(phone.getMessage('Pantry door now swings out.'));
+  await emulateDevice(phone);
+  await phone.scrollUpTo(phone.getMessage('Level the hall subfloor'));
   await captureScreen(phone, 'chat-client');
   await phone.scrollUpTo(phone.getMessage('Heated floor mat'));
   await captureScreen(phone, 'chat-decision-and-file');
@@ -49,6 +50,7 @@ test('unread and archived', async ({ openApp }) => {
   const phone = await openApp(getDemoLogin('alex'));
   // Keeps the demo's messages unread for the other screenshots.
   await stallRequests(phone, '**/membership');
+  await emulateDevice(phone);
   await phone.openChat('Harbor Dental');
   await captureScreen(phone, 'chat-unread');
   await phone.pressButton('Back');
@@ -62,6 +64,7 @@ test('unsent messages', async ({ openJobChat }) => {
   await failRequests(phone, '**/messages');
   await phone.sendText('Meter battery is dead, one minute');
   await phone.getText('Not sent').waitFor();
+  await captureScreen(phone, 'chat-not-sent');
   await phone.setNetwork('offline');
   await phone.pickFiles('Take photo', getFixturePath('tile.jpg'));
   await phone.pressButton('Send');

@@ -59,6 +59,18 @@ test('sending', async ({ openJobChat }) => {
   await captureScreen(phone, 'documents-photo-preview');
 });
 
+test('a deleted plan', async ({ openJobChat, job }) => {
+  const { id } = await job.owner.postDocument(job.project, getFixturePath('plan-v1.pdf'), {
+    kind: 'plan',
+    planName: 'Level 1',
+  });
+  const phone = await openJobChat(job.member);
+  await phone.pressButton('Version history');
+  await job.owner.fetchRoute(`/messages/${id}`, { method: 'DELETE' });
+  await phone.getText('This plan was deleted').waitFor();
+  await captureScreen(phone, 'documents-plan-deleted');
+});
+
 test('a damaged plan', async ({ openJobChat, job }) => {
   await job.owner.postDocument(job.project, getFixturePath('damaged.pdf'), {
     kind: 'plan',

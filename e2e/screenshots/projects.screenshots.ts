@@ -75,6 +75,10 @@ test('members', async ({ openJobChat }) => {
   await captureScreen(phone, 'members');
   await phone.pressButton(/Marco Ruiz/);
   await captureScreen(phone, 'members-menu');
+  await phone.pressButton('Make a client');
+  await captureScreen(phone, 'members-change-role');
+  await phone.pressButton('Cancel');
+  await phone.pressButton(/Marco Ruiz/);
   await phone.pressButton('Remove from project');
   await captureScreen(phone, 'members-remove');
   await phone.pressButton('Cancel');
