@@ -36,6 +36,7 @@ export async function captureScreen(phone: Phone, name: string) {
       await page.waitForTimeout(REPAINT_MS);
       const directoryName = `${device.viewport.width}-${colorScheme}`;
       await page.screenshot({
+        animations: 'disabled',
         path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`),
       });
     }
